@@ -4,3 +4,5 @@ export * from './decimal.ts';
 export * from './diary.ts';
 export * from './food.ts';
 export * from './nutrition.ts';
+export * from './text/normalizeText.ts';
+export * from './text/stemming.ts';
