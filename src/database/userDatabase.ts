@@ -1,0 +1,48 @@
+import { Mutex } from 'async-mutex';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import migrations from '../../assets/generated/migrations.json';
+import { applyMigrations } from './migrate';
+import type { SqlConnection, SqlValue } from './sqlConnection';
+
+export type Queries = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+
+/** Who caused a commit: the user on this phone, or synchronization. */
+export type WriteOrigin = 'user' | 'sync';
+
+export interface UserDatabase {
+  read: <Result>(work: (queries: Queries) => Promise<Result>) => Promise<Result>;
+  /** Runs `work` in one transaction and then notifies the subscribers. */
+  write: <Result>(
+    work: (queries: Queries) => Promise<Result>,
+    origin?: WriteOrigin,
+  ) => Promise<Result>;
+  subscribe: (listener: (origin: WriteOrigin) => void) => () => void;
+  close: () => Promise<void>;
+}
+
+export async function openUserDatabase(connection: SqlConnection): Promise<UserDatabase> {
+  await connection.query('pragma journal_mode = wal', []);
+  await applyMigrations(connection, migrations);
+
+  const queries = drizzle(async (sql, parameters: SqlValue[]) => ({
+    rows: await connection.query(sql, parameters),
+  }));
+  // Transactions share one connection; without the mutex a read would see uncommitted rows.
+  const mutex = new Mutex();
+  const listeners = new Set<(origin: WriteOrigin) => void>();
+
+  return {
+    read: (work) => mutex.runExclusive(() => work(queries)),
+    async write(work, origin = 'user') {
+      const result = await mutex.runExclusive(() => queries.transaction(work));
+      listeners.forEach((listener) => listener(origin));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}
