@@ -1,0 +1,56 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { type User, users } from '../account/account.tables.js';
+import { DATABASE, type Database } from '../database/database.js';
+import { sessions } from './auth.tables.js';
+import type { RefreshClaims } from './token.service.js';
+
+@Injectable()
+export class SessionRepository {
+  constructor(@Inject(DATABASE) private readonly database: Database) {}
+
+  async createSession(claims: RefreshClaims, expiresAt: Date): Promise<void> {
+    await this.database
+      .insert(sessions)
+      .values({
+        id: claims.sessionId,
+        userId: claims.userId,
+        currentTokenId: claims.tokenId,
+        expiresAt,
+      });
+  }
+
+  async hasSession(sessionId: string): Promise<boolean> {
+    return (await this.database.$count(sessions, eq(sessions.id, sessionId))) > 0;
+  }
+
+  /**
+   * Accepts the current token again (a retry after a lost response) or a token issued in exchange
+   * for it, which becomes the current one. Returns undefined for any other token.
+   */
+  async advanceSession(claims: RefreshClaims, expiresAt: Date): Promise<User | undefined> {
+    const acceptedTokenIds = [claims.tokenId, claims.parentTokenId].filter((id) => id !== null);
+    const [row] = await this.database
+      .update(sessions)
+      .set({ currentTokenId: claims.tokenId, expiresAt })
+      .from(users)
+      .where(
+        and(
+          eq(sessions.id, claims.sessionId),
+          eq(sessions.userId, users.id),
+          inArray(sessions.currentTokenId, acceptedTokenIds),
+          gt(sessions.expiresAt, new Date()),
+        ),
+      )
+      .returning({ user: users });
+    return row?.user;
+  }
+
+  async deleteSession(sessionId: string): Promise<void> {
+    await this.database.delete(sessions).where(eq(sessions.id, sessionId));
+  }
+
+  async deleteExpiredSessions(): Promise<void> {
+    await this.database.delete(sessions).where(lte(sessions.expiresAt, new Date()));
+  }
+}

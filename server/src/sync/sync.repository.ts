@@ -1,0 +1,97 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { and, eq, gt, inArray, max, sql } from 'drizzle-orm';
+import { users } from '../account/account.tables.js';
+import { DATABASE, type Database, type Transaction } from '../database/database.js';
+import { planUpload, type Upload, type UploadPlan } from './plan-upload.js';
+import type { Change, SyncResponse } from './sync.schemas.js';
+import { syncRecords } from './sync.tables.js';
+
+export const PAGE_SIZE = 2000;
+
+type ChangePage = Pick<SyncResponse, 'changes' | 'cursor' | 'hasMore'>;
+
+function convertRowToChange(row: typeof syncRecords.$inferSelect): Change {
+  const { type, id, updatedAt, deviceId, data } = row;
+  // `data` was validated against `type` before it was written.
+  return { type, id, updatedAt: updatedAt.toISOString(), deviceId, data } as Change;
+}
+
+async function writeChanges(
+  transaction: Transaction,
+  userId: string,
+  changes: Change[],
+): Promise<void> {
+  const [latest] = await transaction
+    .select({ version: max(syncRecords.version) })
+    .from(syncRecords)
+    .where(eq(syncRecords.userId, userId));
+  const firstVersion = (latest?.version ?? 0) + 1;
+  const rows = changes.map((change, index) => ({
+    ...change,
+    userId,
+    version: firstVersion + index,
+    updatedAt: new Date(change.updatedAt),
+  }));
+  await transaction
+    .insert(syncRecords)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [syncRecords.userId, syncRecords.id],
+      set: {
+        version: sql`excluded.version`,
+        updatedAt: sql`excluded.updated_at`,
+        deviceId: sql`excluded.device_id`,
+        data: sql`excluded.data`,
+      },
+    });
+}
+
+@Injectable()
+export class SyncRepository {
+  constructor(@Inject(DATABASE) private readonly database: Database) {}
+
+  /** Returns undefined when the user no longer exists. */
+  applyUploads(userId: string, uploads: Upload[]): Promise<UploadPlan | undefined> {
+    return this.database.transaction(async (transaction) => {
+      // The lock makes a user's versions commit in order, so no cursor passes an uncommitted one.
+      const [user] = await transaction
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users.id, userId))
+        .for('no key update');
+      if (!user) return undefined;
+
+      const ids = uploads.map((upload) => upload.change.id);
+      const storedRows = await transaction
+        .select()
+        .from(syncRecords)
+        .where(and(eq(syncRecords.userId, userId), inArray(syncRecords.id, ids)));
+      const plan = planUpload(uploads, storedRows.map(convertRowToChange));
+      if (plan.writes.length > 0) await writeChanges(transaction, userId, plan.writes);
+      return plan;
+    });
+  }
+
+  async getChangePage(userId: string, cursor: number): Promise<ChangePage> {
+    const rows = await this.database
+      .select()
+      .from(syncRecords)
+      .where(and(eq(syncRecords.userId, userId), gt(syncRecords.version, cursor)))
+      .orderBy(syncRecords.version)
+      .limit(PAGE_SIZE + 1);
+    const pageRows = rows.slice(0, PAGE_SIZE);
+    return {
+      changes: pageRows.map(convertRowToChange),
+      cursor: pageRows.at(-1)?.version ?? cursor,
+      hasMore: rows.length > PAGE_SIZE,
+    };
+  }
+
+  async getFoodChanges(userId: string): Promise<Change[]> {
+    const rows = await this.database
+      .select()
+      .from(syncRecords)
+      .where(and(eq(syncRecords.userId, userId), eq(syncRecords.type, 'food')));
+    return rows.map(convertRowToChange);
+  }
+}
