@@ -37,3 +37,7 @@ export function getNormalizedWords(text: string): string[] {
 export function normalizeText(text: string): string {
   return getNormalizedWords(text).join(' ');
 }
+
+export function isNumberWord(normalizedWord: string): boolean {
+  return normalizedWord < ':';
+}

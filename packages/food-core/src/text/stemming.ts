@@ -1,11 +1,51 @@
-import { foldLetters, getNormalizedWords } from './normalizeText.ts';
+import { foldLetters, getNormalizedWords, isNumberWord } from './normalizeText.ts';
+import { simplifySpelling } from './spelling.ts';
 
 /** The Snowball stemmer for Serbian, which callers import from `@orama/stemmers/serbian`. */
 export type Stemmer = (word: string) => string;
 
-/** Returns the stem that the inflected forms of the normalized `word` share. */
+const MIN_BASE_LENGTH = 3;
+/** Shorter Snowball stems merge unrelated foods: rakija and rak. */
+const MIN_SNOWBALL_STEM_LENGTH = 4;
+
+const CASE_ENDING_PATTERN = /^(.{4,})(?:ama|ima)$|^(.{3,}?)(?:og|eg|ih|om|oj|[aeiou]+)$/;
+
+/** Endings that are also the last letters of some base forms (badem, salama), with replacements. */
+const AMBIGUOUS_ENDINGS: readonly (readonly [RegExp, string])[] = [
+  [/[aeiou]$/, ''],
+  [/(?:em|im|ima|ama|oga|ome|[oe]v(?:i|a|e|ima)|et(?:a|u|om))$/, ''],
+  // Fleeting a: grašak and graška, višanja and višnja.
+  [/^(.{3,})a(c|k|nj|r|n)a?$/, '$1$2'],
+  // Sibilarization: čvarci and čvarak, orasi and orah.
+  [/ci(?:ma)?$/, 'k'],
+  [/asi(?:ma)?$/, 'ah'],
+  // English plurals.
+  [/(?:[io]?e|([^aeiou]))s$/, '$1'],
+];
+
+function stemSpelling(spelling: string, stemmer: Stemmer): string {
+  const match = CASE_ENDING_PATTERN.exec(spelling);
+  const base = match?.[1] ?? match?.[2] ?? spelling;
+  // Snowball gives badem and badema different stems, so it always receives the dative form.
+  const stem = foldLetters(stemmer(`${base}u`));
+  return stem.length < MIN_SNOWBALL_STEM_LENGTH || stem.length > base.length ? base : stem;
+}
+
+/** Returns the stem that the regular inflected forms of the normalized `word` share. */
 export function getStem(word: string, stemmer: Stemmer): string {
-  return foldLetters(stemmer(word));
+  return isNumberWord(word) ? word : stemSpelling(simplifySpelling(word), stemmer);
+}
+
+/** Returns every stem that the normalized `word` can have. Two forms of a word share at least one. */
+export function getPossibleStems(word: string, stemmer: Stemmer): string[] {
+  if (isNumberWord(word)) return [word];
+  const spelling = simplifySpelling(word);
+  const stems = new Set([stemSpelling(spelling, stemmer), spelling]);
+  for (const [pattern, replacement] of AMBIGUOUS_ENDINGS) {
+    const base = spelling.replace(pattern, replacement);
+    if (base.length >= MIN_BASE_LENGTH) stems.add(base);
+  }
+  return [...stems];
 }
 
 /** Returns one stem for each normalized word of `text`. */

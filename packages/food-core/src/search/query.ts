@@ -1,0 +1,132 @@
+import { calculateEditDistances } from '../text/editDistance.ts';
+import { simplifySpelling } from '../text/spelling.ts';
+import type { TypedWord } from './queryWords.ts';
+import type { TermEntry } from './termKeys.ts';
+
+/** How well a term matches a query word, from 0 to 1. */
+export const MATCH_QUALITY = {
+  exact: 1,
+  inflected: 0.93,
+  joined: 0.93,
+  synonym: 0.88,
+  shortestPrefix: 0.78,
+  longestPrefix: 0.92,
+  oneTypo: 0.75,
+  derived: 0.7,
+  prefixWithTypo: 0.66,
+  twoTypos: 0.62,
+} as const;
+
+export interface QueryWord extends Pick<
+  TypedWord,
+  'text' | 'isOptional' | 'isNegated' | 'isComplement' | 'isPrefixAllowed'
+> {
+  /** Match quality by term. Terms that only start with `text` are not listed. */
+  termQualities: Map<string, number>;
+}
+
+export type Query = readonly QueryWord[];
+
+type Dictionary = ReadonlyMap<string, string[]>;
+
+const MIN_LENGTH_FOR_TWO_TYPOS = 7;
+const MIN_LENGTH_FOR_PREFIX_TYPO = 5;
+const MIN_DERIVATION_STEM_LENGTH = 5;
+const MAX_DERIVATION_SUFFIX_LENGTH = 4;
+/** People rarely mistype the first letter. */
+const FIRST_LETTER_PENALTY = 0.06;
+
+function findTerms(dictionary: Dictionary, keys: readonly string[]): Set<string> {
+  return new Set(keys.flatMap((key) => dictionary.get(key) ?? []));
+}
+
+function addTerms(word: QueryWord, terms: Iterable<string>, quality: number): void {
+  for (const term of terms) {
+    const termQuality = term === word.text ? MATCH_QUALITY.exact : quality;
+    if (termQuality > (word.termQualities.get(term) ?? 0))
+      word.termQualities.set(term, termQuality);
+  }
+}
+
+function createQueryWord(typedWord: TypedWord, text: string): QueryWord {
+  const { isOptional, isNegated, isComplement, isPrefixAllowed } = typedWord;
+  return { text, isOptional, isNegated, isComplement, isPrefixAllowed, termQualities: new Map() };
+}
+
+function calculateTypoQuality(word: TypedWord, term: string): number {
+  const spelling = simplifySpelling(word.text);
+  const termSpelling = simplifySpelling(term);
+  const { toWord, toPrefix } = calculateEditDistances(spelling, termSpelling);
+  const penalty = spelling[0] === termSpelling[0] ? 0 : FIRST_LETTER_PENALTY;
+  if (word.isPrefixAllowed && toPrefix === 0) return MATCH_QUALITY.shortestPrefix;
+  if (toWord <= 1) return MATCH_QUALITY.oneTypo - penalty;
+  if (word.text.length < MIN_LENGTH_FOR_PREFIX_TYPO) return 0;
+  if (word.isPrefixAllowed && toPrefix === 1) return MATCH_QUALITY.prefixWithTypo - penalty;
+  // A different final vowel is a case ending, not a second typo.
+  const isEndingDifferent = /[aeiou]$/.test(spelling) && !termSpelling.endsWith(spelling.slice(-1));
+  const allowsTwoTypos = word.text.length >= MIN_LENGTH_FOR_TWO_TYPOS - Number(isEndingDifferent);
+  return toWord === 2 && allowsTwoTypos ? MATCH_QUALITY.twoTypos - penalty : 0;
+}
+
+/** True for an adjective made from the word: čokolada and čokoladni. */
+function isDerivedTerm(word: TypedWord, term: string): boolean {
+  const stem = word.stems[0] ?? word.text;
+  return (
+    stem.length >= MIN_DERIVATION_STEM_LENGTH &&
+    term.startsWith(stem) &&
+    term.length - stem.length <= MAX_DERIVATION_SUFFIX_LENGTH &&
+    /^(?:n|sk|in|ov|ev)/.test(term.slice(stem.length))
+  );
+}
+
+function splitWord(typedWord: TypedWord, dictionary: Dictionary): QueryWord[] | null {
+  const parts = typedWord.splits.find(
+    ([left, right]) => dictionary.get(left)?.includes(left) === true && dictionary.has(right),
+  );
+  if (parts === undefined) return null;
+  return parts.map((part) => {
+    const word = createQueryWord(typedWord, part);
+    addTerms(word, findTerms(dictionary, [part]), MATCH_QUALITY.inflected);
+    return word;
+  });
+}
+
+function matchWord(typedWord: TypedWord, joinedTerms: Set<string>, dictionary: Dictionary): Query {
+  const word = createQueryWord(typedWord, typedWord.text);
+  const ownKeys = [typedWord.text, ...typedWord.stems];
+  addTerms(word, findTerms(dictionary, ownKeys), MATCH_QUALITY.inflected);
+  addTerms(word, findTerms(dictionary, typedWord.synonymStems), MATCH_QUALITY.synonym);
+  addTerms(word, joinedTerms, MATCH_QUALITY.joined);
+  const isKnownWord = word.termQualities.size > 0 || typedWord.isOptional;
+
+  for (const term of findTerms(dictionary, typedWord.typoKeys)) {
+    if (isDerivedTerm(typedWord, term)) addTerms(word, [term], MATCH_QUALITY.derived);
+    if (!isKnownWord) addTerms(word, [term], calculateTypoQuality(typedWord, term));
+  }
+  const hasCloseTerm = Math.max(...word.termQualities.values()) >= MATCH_QUALITY.oneTypo;
+  return isKnownWord || hasCloseTerm ? [word] : (splitWord(typedWord, dictionary) ?? [word]);
+}
+
+/** Matches `typedWords` to terms. `entries` are the dictionary rows for their lookup keys. */
+export function createQuery(
+  typedWords: readonly TypedWord[],
+  entries: readonly TermEntry[],
+): Query {
+  const dictionary = new Map<string, string[]>();
+  for (const { key, term } of entries) dictionary.set(key, [...(dictionary.get(key) ?? []), term]);
+
+  return typedWords.flatMap((typedWord, index) => {
+    const joinedStems = [...typedWord.joinedStems, ...(typedWords[index - 1]?.joinedStems ?? [])];
+    const joinedTerms = findTerms(dictionary, joinedStems);
+    return matchWord(typedWord, joinedTerms, dictionary);
+  });
+}
+
+/** Returns 0 when `term` does not match `word`. */
+export function getMatchQuality(word: QueryWord, term: string): number {
+  const quality = word.termQualities.get(term) ?? 0;
+  if (!word.isPrefixAllowed || !term.startsWith(word.text)) return quality;
+  const { shortestPrefix, longestPrefix } = MATCH_QUALITY;
+  const typedShare = word.text.length / term.length;
+  return Math.max(quality, shortestPrefix + (longestPrefix - shortestPrefix) * typedShare ** 2);
+}

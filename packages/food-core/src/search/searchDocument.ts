@@ -1,0 +1,72 @@
+import type { CatalogFood, Food } from '../food.ts';
+import { getNormalizedWords, isNumberWord } from '../text/normalizeText.ts';
+import { CONJUNCTIONS, isDescriptor, NEGATIONS, PREPOSITIONS } from '../text/wordClasses.ts';
+
+/**
+ * In "Pita sa sirom, domaća, bez jaja", pita is the head, sirom a complement, domaća a detail and
+ * jaja negated. In "Jaje, kuvano", kuvano is a qualifier.
+ */
+export type TermRole = 'head' | 'complement' | 'qualifier' | 'detail' | 'negated';
+
+/** One name of a food. `roles` is parallel to `terms`. */
+export interface Phrase {
+  isLocalName: boolean;
+  terms: string[];
+  roles: TermRole[];
+}
+
+/** Everything that ranking reads about a food. */
+export interface SearchDocument {
+  foodId: string;
+  barcode: string | null;
+  /** Score points that do not depend on the query. */
+  prior: number;
+  phrases: Phrase[];
+  brandTerms: string[];
+}
+
+const POINTS_PER_POPULARITY = 0.25;
+const PRIORS = { plainFood: 2, dish: 0, product: -8, cachedProduct: 4, customFood: 30 };
+/** A comma between digits is a decimal separator. */
+const CLAUSE_SEPARATOR_PATTERN = /,(?!\d)|\(/;
+
+function createPhrase(name: string, isLocalName: boolean): Phrase {
+  const phrase: Phrase = { isLocalName, terms: [], roles: [] };
+  name.split(CLAUSE_SEPARATOR_PATTERN).forEach((clause, clauseIndex) => {
+    let role: TermRole = clauseIndex === 0 ? 'head' : 'qualifier';
+    for (const word of getNormalizedWords(clause)) {
+      const isFirstWord = clauseIndex === 0 && phrase.terms.length === 0;
+      if (NEGATIONS.has(word) && !isFirstWord) {
+        role = 'negated';
+      } else if (PREPOSITIONS.has(word) && !isFirstWord) {
+        role = role === 'head' ? 'complement' : role;
+      } else if (!CONJUNCTIONS.has(word) || isFirstWord) {
+        const isDetail = isNumberWord(word) || (role === 'qualifier' && isDescriptor(word));
+        phrase.terms.push(word);
+        phrase.roles.push(isDetail ? 'detail' : role);
+      }
+    }
+  });
+  return phrase;
+}
+
+function calculatePrior(food: Food | CatalogFood): number {
+  if (!('popularity' in food)) {
+    return food.source === 'custom' ? PRIORS.customFood : PRIORS.cachedProduct;
+  }
+  const genericPrior = food.isRecipe ? PRIORS.dish : PRIORS.plainFood;
+  const kindPrior = food.barcode === null ? genericPrior : PRIORS.product;
+  return kindPrior + food.popularity * POINTS_PER_POPULARITY;
+}
+
+export function createSearchDocument(food: Food | CatalogFood): SearchDocument {
+  const aliases = 'aliases' in food ? food.aliases : [];
+  const names = [...new Set([food.nameLocal, food.name, ...aliases])];
+  return {
+    foodId: food.id,
+    barcode: food.barcode,
+    prior: calculatePrior(food),
+    phrases: names.map((name, index) => createPhrase(name, index === 0)),
+    brandTerms: getNormalizedWords(food.brand ?? ''),
+  };
+}

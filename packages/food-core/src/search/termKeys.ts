@@ -1,0 +1,33 @@
+import { isNumberWord } from '../text/normalizeText.ts';
+import { simplifySpelling } from '../text/spelling.ts';
+import { getPossibleStems, type Stemmer } from '../text/stemming.ts';
+
+/** A row of the term dictionary: `key` is one of `getTermKeys(term)`. */
+export interface TermEntry {
+  key: string;
+  term: string;
+}
+
+export const MIN_TYPO_WORD_LENGTH = 4;
+/** Only this many leading letters are indexed, so a typo is also found in an unfinished word. */
+const TYPO_PREFIX_LENGTH = 6;
+const TYPO_KEY_MARKER = '~';
+
+/**
+ * Returns the symmetric-delete keys of `word`: its leading letters, whole and with each one removed.
+ * Two words that differ by one edit in those letters share a key.
+ */
+export function getTypoKeys(word: string): string[] {
+  if (word.length < MIN_TYPO_WORD_LENGTH || isNumberWord(word)) return [];
+  const prefix = simplifySpelling(word).slice(0, TYPO_PREFIX_LENGTH);
+  const keys = [TYPO_KEY_MARKER + prefix];
+  for (let index = 0; index < prefix.length; index++) {
+    keys.push(TYPO_KEY_MARKER + prefix.slice(0, index) + prefix.slice(index + 1));
+  }
+  return keys;
+}
+
+/** Returns every key under which the term dictionary lists `term`. */
+export function getTermKeys(term: string, stemmer: Stemmer): string[] {
+  return [...new Set([term, ...getPossibleStems(term, stemmer), ...getTypoKeys(term)])];
+}
