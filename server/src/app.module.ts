@@ -3,6 +3,7 @@ import { AccountModule } from './account/account.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { ConfigModule } from './config/config.module.js';
 import { DatabaseModule } from './database/database.module.js';
+import { FoodsModule } from './foods/foods.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HttpModule } from './http/http.module.js';
 import { LoggingModule } from './logging/logging.module.js';
@@ -18,6 +19,7 @@ import { SyncModule } from './sync/sync.module.js';
     AuthModule,
     AccountModule,
     SyncModule,
+    FoodsModule,
   ],
 })
 export class AppModule {}

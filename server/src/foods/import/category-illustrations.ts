@@ -1,0 +1,83 @@
+/** Open Food Facts category tags, without their "en:" prefix, by illustration key. */
+export const ILLUSTRATION_CATEGORIES: Record<string, string[]> = {
+  yogurt: ['yogurts', 'fermented-milk-drinks', 'kefir'],
+  milk: ['milks', 'milk-substitutes', 'plant-based-milk-alternatives', 'dairies'],
+  'sour-cream': ['creams', 'sour-creams'],
+  butter: ['butters', 'margarines'],
+  cheese: ['cheeses'],
+  'white-cheese': ['fresh-cheeses', 'feta', 'mozzarella', 'cream-cheeses'],
+  egg: ['eggs'],
+  'ice-cream': ['ice-creams', 'ice-creams-and-sorbets'],
+  custard: ['desserts', 'dairy-desserts', 'puddings'],
+  bread: ['breads'],
+  croissant: ['viennoiseries'],
+  cake: ['cakes'],
+  cookie: ['biscuits', 'biscuits-and-cakes'],
+  wafer: ['wafers'],
+  chocolate: ['chocolates', 'bars'],
+  candy: ['candies', 'confectioneries'],
+  honey: ['honeys'],
+  jam: ['jams', 'sweet-spreads'],
+  sugar: ['sugars', 'sweeteners'],
+  chips: ['crisps', 'chips-and-fries', 'salty-snacks'],
+  'rice-cracker': ['crackers', 'puffed-cereal-cakes'],
+  popcorn: ['popcorn'],
+  peanuts: ['peanuts', 'peanut-butters'],
+  walnut: ['nuts'],
+  seeds: ['sunflower-seeds', 'pumpkin-seeds'],
+  cereal: ['breakfast-cereals'],
+  oats: ['rolled-oats'],
+  flour: ['flours'],
+  pasta: ['pastas'],
+  noodles: ['noodles'],
+  rice: ['rices'],
+  beans: ['legumes', 'pulses'],
+  meat: ['meats'],
+  poultry: ['poultries'],
+  sausage: ['sausages'],
+  salami: ['prepared-meats', 'salami'],
+  prosciutto: ['hams'],
+  bacon: ['bacon'],
+  pate: ['pates'],
+  fish: ['fishes', 'seafood'],
+  can: ['canned-fishes'],
+  pizza: ['pizzas'],
+  sandwich: ['sandwiches'],
+  corba: ['soups'],
+  plate: ['meals'],
+  salad: ['salads'],
+  broccoli: ['vegetables', 'vegetables-based-foods'],
+  tomato: ['tomatoes-and-their-products'],
+  pickles: ['pickles'],
+  olive: ['olives'],
+  ajvar: ['ajvar', 'ajvars'],
+  fries: ['fries'],
+  apple: ['fruits', 'fruits-based-foods'],
+  fig: ['dried-fruits'],
+  sauce: ['sauces'],
+  salt: ['salts', 'spices'],
+  oil: ['vegetable-oils'],
+  juice: ['beverages', 'fruit-juices', 'juices-and-nectars'],
+  soda: ['sodas', 'carbonated-drinks', 'energy-drinks', 'artificially-sweetened-beverages'],
+  water: ['waters', 'mineral-waters', 'spring-waters'],
+  coffee: ['coffees'],
+  tea: ['teas', 'herbal-teas', 'iced-teas'],
+  beer: ['beers'],
+  wine: ['wines'],
+  spirits: ['distilled-beverages'],
+  'protein-powder': ['protein-powders'],
+};
+
+const FALLBACK_ILLUSTRATION = 'package';
+
+const ILLUSTRATIONS_BY_TAG = new Map<string, string>(
+  Object.entries(ILLUSTRATION_CATEGORIES).flatMap(([illustration, categories]) =>
+    categories.map((category) => [`en:${category}`, illustration] as const),
+  ),
+);
+
+/** `categoryTags` runs from the most general category to the most specific, as in the export. */
+export function getCategoryIllustration(categoryTags: string[]): string {
+  const illustrations = categoryTags.flatMap((tag) => ILLUSTRATIONS_BY_TAG.get(tag) ?? []);
+  return illustrations.at(-1) ?? FALLBACK_ILLUSTRATION;
+}

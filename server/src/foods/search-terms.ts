@@ -1,0 +1,49 @@
+import { stemmer } from '@orama/stemmers/serbian';
+import { getNormalizedWords, getStem } from '@tanjir/food-core';
+
+import type { Product } from './product.js';
+
+/**
+ * A GIN prefix scan reads every match before it returns one, so the shortest prefixes, which match
+ * the most rows, are stored as lexemes of their own.
+ */
+const MAX_STORED_PREFIX_LENGTH = 2;
+
+export interface SearchQuery {
+  /** A tsquery: every word matches as a prefix or by its stem. */
+  prefixQuery: string;
+  /** A tsquery: every word matches as a whole word, in any inflected form. */
+  stemQuery: string;
+}
+
+// Normalized words hold only letters, digits and '.', so a lexeme needs no escaping.
+const formatStemLexeme = (word: string): string => `'=${getStem(word, stemmer)}'`;
+const formatPrefixLexeme = (prefix: string): string => `'<${prefix}'`;
+
+function getWordLexemes(word: string): string[] {
+  const prefixLexemes = Array.from({ length: MAX_STORED_PREFIX_LENGTH }, (_, index) =>
+    formatPrefixLexeme(word.slice(0, index + 1)),
+  );
+  return [`'${word}'`, formatStemLexeme(word), ...prefixLexemes];
+}
+
+/** Returns the tsvector literal under which `product` is found. */
+export function createSearchVector(product: Product): string {
+  const words = getNormalizedWords([product.nameLocal, product.name, product.brand].join(' '));
+  return [...new Set(words)].flatMap(getWordLexemes).join(' ');
+}
+
+function formatWordQuery(word: string): string {
+  if (word.length <= MAX_STORED_PREFIX_LENGTH) return formatPrefixLexeme(word);
+  return `('${word}':* | ${formatStemLexeme(word)})`;
+}
+
+/** Returns null when `text` has no letter or digit. */
+export function createSearchQuery(text: string): SearchQuery | null {
+  const words = [...new Set(getNormalizedWords(text))];
+  if (words.length === 0) return null;
+  return {
+    prefixQuery: words.map(formatWordQuery).join(' & '),
+    stemQuery: words.map(formatStemLexeme).join(' & '),
+  };
+}
