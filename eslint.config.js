@@ -66,7 +66,7 @@ module.exports = defineConfig([
           message: 'Pressable requires a role.',
         },
         {
-          selector: "JSXElement[openingElement.name.name!=/Text$/] > JSXText[value=/\\S/]",
+          selector: 'JSXElement[openingElement.name.name!=/Text$/] > JSXText[value=/\\S/]',
           message: 'A string must be inside a text component.',
         },
       ],

@@ -3,7 +3,12 @@ import { and, asc, between, desc, eq, isNotNull, sql, type SQL } from 'drizzle-o
 import { pickFoodItem } from '@/domain/foodItem';
 import type { LocalDate } from '@/domain/localDate';
 import type { DayTotals, DiaryLocation, FoodItem, LogEntry } from '@/domain/records';
-import { selectRecords, writeRecords, type RecordWrite, type RepositoryContext } from './recordStore';
+import {
+  selectRecords,
+  writeRecords,
+  type RecordWrite,
+  type RepositoryContext,
+} from './recordStore';
 import { records } from './schema';
 import { updateBestStreak } from './streakRepository';
 

@@ -21,7 +21,9 @@ export const records = sqliteTable(
   },
   (table) => [
     index('records_type_date').on(table.type, table.date),
-    index('records_deleted').on(table.id).where(sql`deleted = 1`),
+    index('records_deleted')
+      .on(table.id)
+      .where(sql`deleted = 1`),
   ],
 );
 

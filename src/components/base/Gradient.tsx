@@ -1,0 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import { useTheme } from '@/theme';
+
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+export function Gradient(props: ViewProps): ReactElement {
+  const { gradient } = useTheme();
+  return <LinearGradient colors={gradient} start={TOP_LEFT} end={BOTTOM_RIGHT} {...props} />;
+}

@@ -1,0 +1,40 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, SPACING } from '@/theme';
+import { AppText } from './AppText';
+
+/** The height of the floating tab bar with its margins, above the bottom inset. */
+export const TAB_BAR_CLEARANCE = 92;
+
+/** The scrolling body of a tab, clear of the status bar and the floating tab bar. */
+export function TabScreen({
+  title,
+  children,
+}: PropsWithChildren<{ title?: string }>): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
+  return (
+    <View style={[layout.fill, { paddingTop: top }]}>
+      <ScrollView
+        ref={scrollRef}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + TAB_BAR_CLEARANCE }]}
+      >
+        {title && (
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+        )}
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

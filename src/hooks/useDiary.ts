@@ -1,0 +1,38 @@
+import type { Slot } from '@tanjir/food-core';
+import type { Streak } from '@/database/streakRepository';
+import { summarizeHistory, type FoodHistory } from '@/domain/foodHistory';
+import type { LocalDate } from '@/domain/localDate';
+import type { DayTotals, LogEntry, Target } from '@/domain/records';
+import { useDayStore } from '@/store/dayStore';
+import { useLocalQuery } from './useLocalData';
+
+/** About two months of an ordinary diary. */
+const HISTORY_ENTRY_COUNT = 600;
+
+export function useEntries(date: LocalDate): LogEntry[] | undefined {
+  return useLocalQuery(['entries', date], ({ diary }) => diary.getEntries(date));
+}
+
+export function useDayTotals(startDate: LocalDate, endDate: LocalDate): DayTotals[] | undefined {
+  return useLocalQuery(['dayTotals', startDate, endDate], ({ diary }) =>
+    diary.getDayTotals(startDate, endDate),
+  );
+}
+
+export function useTargets(): Target[] | undefined {
+  return useLocalQuery(['targets'], ({ goals }) => goals.getTargets());
+}
+
+export function useStreak(): Streak | undefined {
+  const today = useDayStore((state) => state.today);
+  return useLocalQuery(['streak', today], ({ streaks }) => streaks.getStreak(today));
+}
+
+/** Returns what the user had logged when the calling screen opened. */
+export function useFoodHistory(slot?: Slot): FoodHistory | undefined {
+  return useLocalQuery(
+    ['foodHistory', slot],
+    async ({ diary }) => summarizeHistory(await diary.getRecentEntries(HISTORY_ENTRY_COUNT), slot),
+    { isSnapshot: true, keepsPreviousData: true },
+  );
+}

@@ -1,0 +1,32 @@
+import type { CreateAxiosDefaults } from 'axios';
+import type { ComponentType } from 'react';
+import type { DatabaseFiles } from '@/database/sqlConnection';
+import type { LocalDate } from '@/domain/localDate';
+import type { BillingService } from './billing/billingService';
+
+export interface SecureStore {
+  getItemAsync: (key: string) => Promise<string | null>;
+  setItemAsync: (key: string, value: string) => Promise<void>;
+  deleteItemAsync: (key: string) => Promise<void>;
+}
+
+/** A date picker is open for as long as it is mounted. */
+export interface DatePickerProps {
+  value: LocalDate;
+  maximumDate?: LocalDate;
+  /** Starts on the list of years, where the platform has one. */
+  isYearFirst?: boolean;
+  onSelect: (date: LocalDate) => void;
+  onClose: () => void;
+}
+
+/** Everything that the entry point supplies to the app. */
+export interface AppServices {
+  http: Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>;
+  billing: BillingService;
+  databaseFiles: DatabaseFiles;
+  secureStore: SecureStore;
+  DatePicker: ComponentType<DatePickerProps>;
+  getCurrentTime: () => Date;
+  createId: () => string;
+}

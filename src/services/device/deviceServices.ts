@@ -1,0 +1,14 @@
+import { randomUUID } from 'expo-crypto';
+import * as SecureStore from 'expo-secure-store';
+import { NativeDatePicker } from '@/components/base/NativeDatePicker';
+import type { AppServices } from '../appServices';
+import { databaseFiles } from './databaseFiles';
+
+/** The services that come from the phone itself. */
+export const deviceServices: Omit<AppServices, 'http' | 'billing'> = {
+  databaseFiles,
+  secureStore: SecureStore,
+  DatePicker: NativeDatePicker,
+  getCurrentTime: () => new Date(),
+  createId: randomUUID,
+};

@@ -1,0 +1,19 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { useSettingsStore } from '@/store/settingsStore';
+import { darkTheme, lightTheme } from './tokens';
+import { ThemeContext } from './useTheme';
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const systemScheme = useColorScheme();
+  const preference = useSettingsStore((settings) => settings.theme);
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
