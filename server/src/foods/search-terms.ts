@@ -1,5 +1,10 @@
 import { stemmer } from '@orama/stemmers/serbian';
-import { getNormalizedWords, getStem } from '@tanjir/food-core';
+import {
+  CONJUNCTIONS,
+  getNormalizedWords,
+  getPossibleStems,
+  PREPOSITIONS,
+} from '@tanjir/food-core';
 
 import type { Product } from './product.js';
 
@@ -17,14 +22,19 @@ export interface SearchQuery {
 }
 
 // Normalized words hold only letters, digits and '.', so a lexeme needs no escaping.
-const formatStemLexeme = (word: string): string => `'=${getStem(word, stemmer)}'`;
-const formatPrefixLexeme = (prefix: string): string => `'<${prefix}'`;
+function formatPrefixLexeme(prefix: string): string {
+  return `'<${prefix}'`;
+}
+
+function getStemLexemes(word: string): string[] {
+  return getPossibleStems(word, stemmer).map((stem) => `'=${stem}'`);
+}
 
 function getWordLexemes(word: string): string[] {
   const prefixLexemes = Array.from({ length: MAX_STORED_PREFIX_LENGTH }, (_, index) =>
     formatPrefixLexeme(word.slice(0, index + 1)),
   );
-  return [`'${word}'`, formatStemLexeme(word), ...prefixLexemes];
+  return [`'${word}'`, ...getStemLexemes(word), ...prefixLexemes];
 }
 
 /** Returns the tsvector literal under which `product` is found. */
@@ -33,17 +43,25 @@ export function createSearchVector(product: Product): string {
   return [...new Set(words)].flatMap(getWordLexemes).join(' ');
 }
 
-function formatWordQuery(word: string): string {
-  if (word.length <= MAX_STORED_PREFIX_LENGTH) return formatPrefixLexeme(word);
-  return `('${word}':* | ${formatStemLexeme(word)})`;
+function getMatchingLexemes(word: string): string[] {
+  if (word.length <= MAX_STORED_PREFIX_LENGTH) return [formatPrefixLexeme(word)];
+  return [`'${word}':*`, ...getStemLexemes(word)];
+}
+
+function formatQuery(words: string[], getLexemes: (word: string) => string[]): string {
+  return words.map((word) => `(${getLexemes(word).join(' | ')})`).join(' & ');
 }
 
 /** Returns null when `text` has no letter or digit. */
 export function createSearchQuery(text: string): SearchQuery | null {
-  const words = [...new Set(getNormalizedWords(text))];
+  // "jogurt sa jagodom" must find "Jogurt, jagoda", but a final "sa" can still become "salama".
+  const words = getNormalizedWords(text).filter(
+    (word, index, allWords) =>
+      index === allWords.length - 1 || !(PREPOSITIONS.has(word) || CONJUNCTIONS.has(word)),
+  );
   if (words.length === 0) return null;
   return {
-    prefixQuery: words.map(formatWordQuery).join(' & '),
-    stemQuery: words.map(formatStemLexeme).join(' & '),
+    prefixQuery: formatQuery(words, getMatchingLexemes),
+    stemQuery: formatQuery(words, getStemLexemes),
   };
 }
