@@ -1,3 +1,4 @@
+import { BOUNDS } from '@tanjir/food-core';
 import { z } from 'zod';
 
 export const CONFIG = Symbol('CONFIG');
@@ -34,6 +35,16 @@ const configSchema = z.object({
   RATE_LIMIT_LOGIN_FAILURES_PER_ADDRESS: positiveIntegerSchema.default(10),
   RATE_LIMIT_LOGIN_FAILURES_PER_EMAIL: positiveIntegerSchema.default(50),
   RATE_LIMIT_RESET_MAILS_PER_HOUR: positiveIntegerSchema.default(5),
+  RATE_LIMIT_TEXT_ESTIMATES_PER_HOUR: positiveIntegerSchema.default(300),
+  RATE_LIMIT_IMAGE_ESTIMATES_PER_HOUR: positiveIntegerSchema.default(60),
+  ESTIMATE_MAX_IMAGE_BYTES: positiveIntegerSchema.default(8 * 1024 * 1024),
+  ESTIMATE_MAX_IMAGE_PIXELS: positiveIntegerSchema.default(25_000_000),
+  ESTIMATE_MAX_TEXT_LENGTH: positiveIntegerSchema.default(BOUNDS.estimateTextLength.max),
+  ESTIMATE_MAX_PENDING: positiveIntegerSchema.default(40),
+  ESTIMATE_MAX_PENDING_PER_USER: positiveIntegerSchema.default(5),
+  ESTIMATE_JOB_TIMEOUT_SECONDS: positiveIntegerSchema.default(20),
+  ESTIMATE_DEADLINE_SECONDS: positiveIntegerSchema.default(60),
+  ESTIMATE_RETENTION_HOURS: positiveIntegerSchema.default(7 * 24),
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -15,6 +15,8 @@ const POLICIES = {
   },
   loginPerEmail: { limitSetting: 'RATE_LIMIT_LOGIN_FAILURES_PER_EMAIL', windowSeconds: 15 * 60 },
   resetMail: { limitSetting: 'RATE_LIMIT_RESET_MAILS_PER_HOUR', windowSeconds: 60 * 60 },
+  textEstimate: { limitSetting: 'RATE_LIMIT_TEXT_ESTIMATES_PER_HOUR', windowSeconds: 60 * 60 },
+  imageEstimate: { limitSetting: 'RATE_LIMIT_IMAGE_ESTIMATES_PER_HOUR', windowSeconds: 60 * 60 },
 } as const satisfies Record<string, { limitSetting: keyof Config; windowSeconds: number }>;
 
 type PolicyName = keyof typeof POLICIES;
