@@ -1,6 +1,12 @@
 import { getNormalizedWords, isNumberWord } from '../text/normalizeText.ts';
 import { getPossibleStems, type Stemmer } from '../text/stemming.ts';
-import { CONJUNCTIONS, isDescriptor, NEGATIONS, PREPOSITIONS } from '../text/wordClasses.ts';
+import {
+  CONJUNCTIONS,
+  isDescriptor,
+  isFunctionWord,
+  NEGATIONS,
+  PREPOSITIONS,
+} from '../text/wordClasses.ts';
 import { getSynonymStems } from './synonyms.ts';
 import { getTypoKeys } from './termKeys.ts';
 
@@ -40,10 +46,6 @@ function getSplits(word: string): [string, string][] {
     splits.push([word.slice(0, index), word.slice(index)]);
   }
   return splits;
-}
-
-function isFunctionWord(word: string): boolean {
-  return PREPOSITIONS.has(word) || CONJUNCTIONS.has(word) || NEGATIONS.has(word);
 }
 
 export function getTypedWords(foodText: string, options: QueryOptions): TypedWord[] {

@@ -12,6 +12,10 @@ export interface NameMatch {
   nameCoverage: number;
   /** False when the query names only an ingredient, qualifier or brand of the food. */
   isHeadMatched: boolean;
+  /** True when the optional words are matched too. */
+  hasEveryWord: boolean;
+  /** True for "bez šećera" against "sa šećerom", and the reverse. */
+  isContradicted: boolean;
 }
 
 export interface RankedFood extends NameMatch {
@@ -88,6 +92,8 @@ function scorePhrase(
     lowestQuality: 1,
     nameCoverage: 0,
     isHeadMatched: false,
+    hasEveryWord: true,
+    isContradicted: false,
   };
   let weightSum = 0;
   let qualitySum = 0;
@@ -95,7 +101,8 @@ function scorePhrase(
     const quality = phraseQuality > 0 ? phraseQuality : (fallbackQualities[wordIndex] ?? 0);
     weightSum += getWordWeight(word);
     qualitySum += getWordWeight(word) * quality;
-    if (isContradicted && phraseQuality === 0) match.score += POINTS.contradiction;
+    match.isContradicted ||= isContradicted && phraseQuality === 0;
+    match.hasEveryWord &&= quality > 0;
     if (wordIndex === 0 && termIndex === 0) match.score += POINTS.sameFirstWord;
     if (word.isOptional) return;
     if (quality === 0) match.missingWords.push(word);
@@ -115,6 +122,7 @@ function scorePhrase(
     (POINTS.queryCoverage * qualitySum) / weightSum +
     POINTS.nameCoverage * match.nameCoverage +
     POINTS.missingWord * match.missingWords.length +
+    (match.isContradicted ? POINTS.contradiction : 0) +
     (match.isHeadMatched ? 0 : POINTS.missingHead);
   return match;
 }

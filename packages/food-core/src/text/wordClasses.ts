@@ -9,6 +9,10 @@ export const PREPOSITIONS = createWordSet('sa s od u na za iz uz po with of in o
 export const CONJUNCTIONS = createWordSet('i and n a the');
 export const NEGATIONS = createWordSet('bez without no');
 
+export function isFunctionWord(word: string): boolean {
+  return PREPOSITIONS.has(word) || CONJUNCTIONS.has(word) || NEGATIONS.has(word);
+}
+
 const ADJECTIVE_ENDING_PATTERN = /(?:oga|og|eg|om|em|oj|ih|im|[aeiou])$/;
 
 /** Serbian adjective bases, and English words, that do not change which food is meant. */

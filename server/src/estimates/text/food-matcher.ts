@@ -1,0 +1,105 @@
+import { stemmer } from '@orama/stemmers/serbian';
+import {
+  createQuery,
+  createTermProbes,
+  type Food,
+  getLookupKeys,
+  getTypedWords,
+  MATCH_QUALITY,
+  type MemoryIndex,
+  type Query,
+  type QueryWord,
+  rankDocuments,
+  type RankedFood,
+  type Token,
+} from '@tanjir/food-core';
+import { hasAdjectiveForm, isModifier } from './text-vocabulary.js';
+
+export interface FoodMatch extends RankedFood {
+  food: Food;
+}
+
+export interface MatchResult {
+  /** The best food that has every significant word, or null. */
+  completeMatch: FoodMatch | null;
+  /** The best food that lacks at most modifiers and adjectives, or null. */
+  closestMatch: FoodMatch | null;
+  /** Every candidate, best first, including those that are not safe to choose. */
+  rankedFoods: Food[];
+}
+
+export type FoodMatcher = (tokens: readonly Token[]) => MatchResult;
+
+const CANDIDATE_LIMIT = 60;
+const NO_HISTORY: ReadonlyMap<string, number> = new Map();
+const MIN_QUALITY = MATCH_QUALITY.prefixWithTypo;
+const MIN_NAME_COVERAGE = 0.3;
+/** Short words are one edit away from too many other foods. */
+const MIN_TYPO_WORD_LENGTH = 5;
+
+function removeUnsafeTypos(query: Query): void {
+  for (const word of query) {
+    const isShortWord = word.text.length < MIN_TYPO_WORD_LENGTH;
+    for (const [term, quality] of word.termQualities) {
+      const isUnsafe = quality < MATCH_QUALITY.derived || isShortWord;
+      if (quality <= MATCH_QUALITY.oneTypo && isUnsafe) word.termQualities.delete(term);
+    }
+  }
+}
+
+function isPlausible(match: RankedFood): boolean {
+  return (
+    match.isHeadMatched &&
+    !match.isContradicted &&
+    match.lowestQuality >= MIN_QUALITY &&
+    match.nameCoverage >= MIN_NAME_COVERAGE
+  );
+}
+
+function canOmit(word: QueryWord, query: Query): boolean {
+  const isLastWord = query.findLast((candidate) => !candidate.isOptional) === word;
+  return isModifier(word.text) || (hasAdjectiveForm(word.text) && !isLastWord);
+}
+
+function matchText(foodText: string, indexes: readonly MemoryIndex[]): MatchResult {
+  const typedWords = getTypedWords(foodText, { stemmer, isPrefixAllowed: false });
+  const keys = getLookupKeys(typedWords);
+  const query = createQuery(
+    typedWords,
+    indexes.flatMap((index) => index.findTermEntries(keys)),
+  );
+  removeUnsafeTypos(query);
+  const request = {
+    probes: createTermProbes(query),
+    useCounts: NO_HISTORY,
+    limit: CANDIDATE_LIMIT,
+  };
+  const documents = indexes.flatMap((index) => index.findCandidates(request));
+  const matches = rankDocuments(query, documents, NO_HISTORY).flatMap((rankedFood) =>
+    indexes.flatMap((index) => {
+      const food = index.foodsById.get(rankedFood.document.foodId);
+      return food === undefined ? [] : [{ ...rankedFood, food }];
+    }),
+  );
+
+  const plausibleMatches = matches.filter(isPlausible);
+  const closestMatch = plausibleMatches.find((match) =>
+    match.missingWords.every((word) => canOmit(word, query)),
+  );
+  return {
+    completeMatch: plausibleMatches.find((match) => match.missingWords.length === 0) ?? null,
+    closestMatch: closestMatch ?? null,
+    rankedFoods: matches.map((match) => match.food),
+  };
+}
+
+/** Returns a matcher for one request. It caches results, since splitting tries a phrase repeatedly. */
+export function createFoodMatcher(indexes: readonly MemoryIndex[]): FoodMatcher {
+  const resultsByText = new Map<string, MatchResult>();
+  return (tokens) => {
+    const foodText = tokens.map((token) => token.text).join(' ');
+    const result = resultsByText.get(foodText) ?? matchText(foodText, indexes);
+    resultsByText.set(foodText, result);
+    return result;
+  };
+}

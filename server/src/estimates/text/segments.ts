@@ -1,0 +1,128 @@
+import {
+  createWordSet,
+  PREPOSITIONS,
+  readAmount,
+  type Token,
+  tokenize,
+  trimSymbols,
+} from '@tanjir/food-core';
+import {
+  FILLER_WORDS,
+  OCCASION_NAME_WORDS,
+  OCCASION_WORDS,
+  TIME_WORDS,
+  VAGUE_AMOUNT_WORDS,
+} from './text-vocabulary.js';
+
+/** The tokens between two separators. */
+export interface Segment {
+  tokens: Token[];
+  /** True for text in parentheses. */
+  isNote: boolean;
+  startsLine: boolean;
+}
+
+const SEPARATORS: ReadonlySet<string> = new Set([...',;+:=|!?•·/\n.']);
+const ALTERNATIVE_WORDS = createWordSet('ili or');
+const COMPARATIVE_WORDS = createWordSet('malo više manje ako treba so more less');
+const ARTICLES = createWordSet('a an the');
+const MAX_ABBREVIATION_LENGTH = 3;
+
+function getText(tokens: readonly Token[], index: number): string {
+  return tokens[index]?.text ?? '';
+}
+
+/** Returns the token count of a time of day ("8:30", "14h") or of a list number ("1."). */
+function measureNumericFiller(tokens: readonly Token[], index: number): number {
+  if (tokens[index]?.kind !== 'number') return 0;
+  const nextText = getText(tokens, index + 1);
+  const hasMinutes = nextText === ':' && tokens[index + 2]?.start === tokens[index + 1]?.end;
+  const length = hasMinutes && /^\d\d$/.test(getText(tokens, index + 2)) ? 3 : 1;
+  if (TIME_WORDS.has(getText(tokens, index + length))) return length + 1;
+  if (length > 1) return length;
+  const startsLine = index === 0 || getText(tokens, index - 1) === '\n';
+  return startsLine && (nextText === '.' || nextText === ')') ? 2 : 0;
+}
+
+function measureVagueAmount(tokens: readonly Token[], index: number): number {
+  if (!VAGUE_AMOUNT_WORDS.has(getText(tokens, index))) return 0;
+  const unit = readAmount(tokens, index + 1);
+  if (unit !== null && !unit.hasQuantity) return unit.endIndex - index;
+  return getText(tokens, index + 1) === 'of' ? 2 : 1;
+}
+
+/** Returns how many tokens from `index` are filler, or 0. */
+function measureFiller(tokens: readonly Token[], index: number): number {
+  const word = getText(tokens, index);
+  if (FILLER_WORDS.has(word)) return 1;
+  if (OCCASION_WORDS.has(word)) {
+    const neighbors = [getText(tokens, index - 1), getText(tokens, index + 1)];
+    return neighbors.some((neighbor) => OCCASION_NAME_WORDS.has(neighbor)) ? 0 : 1;
+  }
+  if (PREPOSITIONS.has(word) || ARTICLES.has(word) || word === 'at' || word === 'oko') {
+    const length =
+      word === 'oko' ? measureNumericFiller(tokens, index + 1) : measureFiller(tokens, index + 1);
+    return length > 0 ? length + 1 : 0;
+  }
+  return measureNumericFiller(tokens, index) || measureVagueAmount(tokens, index);
+}
+
+function isSeparator(tokens: readonly Token[], index: number): boolean {
+  const text = getText(tokens, index);
+  if (text !== '.') return SEPARATORS.has(text);
+  // "200 gr. sira" and "2,8% m.m." continue after the point.
+  const previousWord = getText(tokens, index - 1);
+  const isUnit = readAmount(tokens, index - 2)?.endIndex === index;
+  return previousWord.length > (isUnit ? MAX_ABBREVIATION_LENGTH : 1);
+}
+
+/** Returns the token count of "ili više", or of an alternative up to the end of its segment. */
+function measureAlternative(tokens: readonly Token[], index: number): number {
+  if (!ALTERNATIVE_WORDS.has(getText(tokens, index))) return 0;
+  const isComparative = COMPARATIVE_WORDS.has(getText(tokens, index + 1));
+  const length = tokens.slice(index + 1).findIndex(({ text }, offset) => {
+    if (isComparative) return !COMPARATIVE_WORDS.has(text);
+    return /^(?:[()]|i|and)$/.test(text) || isSeparator(tokens, index + 1 + offset);
+  });
+  return length === -1 ? tokens.length - index : length + 1;
+}
+
+/** Splits `text` at punctuation, parentheses and filler, and removes the filler. */
+export function splitSegments(text: string): Segment[] {
+  const tokens = tokenize(text);
+  let segment: Segment = { tokens: [], isNote: false, startsLine: true };
+  const segments = [segment];
+  const startSegment = (isNote: boolean, startsLine: boolean): void => {
+    segment = { tokens: [], isNote, startsLine };
+    segments.push(segment);
+  };
+
+  for (let index = 0; index < tokens.length;) {
+    const symbol = getText(tokens, index);
+    const fillerLength = measureFiller(tokens, index);
+    const amount = fillerLength === 0 ? readAmount(tokens, index) : null;
+    const alternativeLength = measureAlternative(tokens, index);
+    let length = 1;
+    if (amount !== null) {
+      // An amount keeps its slash, its "ili" and a size word after it: "1/2", "jedno malo jaje".
+      length =
+        amount.endIndex - index + Number(amount.amount.unit === null && !!amount.amount.size);
+      segment.tokens.push(...tokens.slice(index, index + length));
+    } else if (alternativeLength > 0) {
+      length = alternativeLength;
+    } else if (symbol === '(' || symbol === ')' || symbol === '\n') {
+      startSegment(symbol === '(', symbol === '\n');
+    } else if (fillerLength > 0 || (isSeparator(tokens, index) && !segment.isNote)) {
+      length = Math.max(1, fillerLength);
+      if (!segment.isNote) startSegment(false, segment.startsLine && segment.tokens.length === 0);
+    } else if (symbol !== '.') {
+      segment.tokens.push(...tokens.slice(index, index + 1));
+    }
+    index += length;
+  }
+  return segments.filter((candidate) => hasContent(candidate.tokens));
+}
+
+function hasContent(tokens: readonly Token[]): boolean {
+  return trimSymbols(tokens).some((token) => token.kind !== 'symbol');
+}

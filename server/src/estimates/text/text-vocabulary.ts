@@ -1,0 +1,55 @@
+import { createWordSet, isDescriptor } from '@tanjir/food-core';
+
+/** Words around the foods of a diary sentence. Each one ends the food before it. */
+export const FILLER_WORDS = createWordSet(`
+  ja sam smo je bio bila bilo se mi to toga tome posle poslije pre prije nakon tokom kasnije
+  jeo jela jeli pojeo pojela pojeli pojedoh jedem pio pila pili popio popila popili pijem
+  imao imala imali uzeo uzela uzeli naručio naručila napravio napravila dodao dodala dodaj
+  smazao smazala grickao grickala gricnuo gricnula probao probala počastio počastila
+  doručkovao doručkovala ručao ručala večerao večerala užinao užinala
+  danas jutros ujutru ujutro popodne podne uveče uvečer navečer večeras sinoć juče jučer noćas
+  zatim onda potom pa te plus još samo takođe također kao eventualno dodatno opet naravno
+  ive im we my me had have having ate eat eaten drank drink grabbed just then also was were it that
+  this today yesterday tonight morning afternoon evening night last later after before afterwards
+`);
+
+/** Meals and places, which are filler together with a preposition before them: "za doručak". */
+export const OCCASION_WORDS = createWordSet(`
+  doručak doručka doručku ručak ručka ručku večera večeru večere večeri užina užinu užine užini
+  obrok obroka marenda marendu desert dezert trening treninga treningu teretane poslu posla kraju
+  kuće kući kafani restoranu pekari pekare menzi slavi spavanja gradu
+  breakfast lunch dinner supper brunch snack dessert workout gym work home bed
+`);
+
+/** Words that make an occasion word part of a name: "mesni doručak", "breakfast cereal". */
+export const OCCASION_NAME_WORDS = createWordSet(
+  'mesni mesnog engleski engleskog english cereal cereals sausage',
+);
+
+export const VAGUE_AMOUNT_WORDS = createWordSet(
+  'malo malko nešto nekoliko dosta mnogo puno trunka trunku some few several little bit lots',
+);
+
+export const TIME_WORDS = createWordSet('h sat sata sati časova am pm');
+
+/** Brands of foods that the catalog lists generically. */
+const BRAND_WORDS = createWordSet(`
+  imlek moja kravica dukat meggle president balans zbregov vindija somboled carnex neoplanta
+  zlatiborac yuhor gavrilović podravka argeta bambi štark nectar next lidl pilos maxi idea frikom
+  barilla dijamant polimark milka nestle
+`);
+
+const PREPARATION_PATTERN =
+  /^(?:s|is|za|pro|o|tvrdo|meko)?(?:kuvan|kuhan|baren|pecen|przen|dinstan|pirjan|grilovan|tostiran|rostilj|rern|pecnic|obran|nemasn)[a-z]{0,2}$|^(?:boiled|cooked|baked|roasted|fried|grilled|steamed|toasted|lean|light|finely)$/;
+/** Endings of descriptive adjectives. Possessives (sojino, zmajevo) name another food and are absent. */
+const ADJECTIVE_PATTERN =
+  /^[a-z]{2,}(?:[^aeiou]n|an|en|[sc]k|ast|at|ut)(?:og|om|oj|ih|im|[aeiou])$/;
+
+/** True for a word that cannot be a food on its own: "kuvano", "sitno", "imlek". */
+export function isModifier(word: string): boolean {
+  return isDescriptor(word) || PREPARATION_PATTERN.test(word) || BRAND_WORDS.has(word);
+}
+
+export function hasAdjectiveForm(word: string): boolean {
+  return ADJECTIVE_PATTERN.test(word);
+}
