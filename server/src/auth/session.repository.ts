@@ -10,14 +10,12 @@ export class SessionRepository {
   constructor(@Inject(DATABASE) private readonly database: Database) {}
 
   async createSession(claims: RefreshClaims, expiresAt: Date): Promise<void> {
-    await this.database
-      .insert(sessions)
-      .values({
-        id: claims.sessionId,
-        userId: claims.userId,
-        currentTokenId: claims.tokenId,
-        expiresAt,
-      });
+    await this.database.insert(sessions).values({
+      id: claims.sessionId,
+      userId: claims.userId,
+      currentTokenId: claims.tokenId,
+      expiresAt,
+    });
   }
 
   async hasSession(sessionId: string): Promise<boolean> {

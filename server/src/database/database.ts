@@ -21,12 +21,10 @@ export function createDatabase(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
   });
-  // An `error` event with no listener ends the process. The pool emits it for idle connections
-  // only, so a connection that is inside a transaction needs its own listener.
-  pool.on('error', (error) => logger.debug({ err: error }, 'Idle connection removed'));
-  pool.on('connect', (client) => {
-    client.on('error', (error) => logger.warn({ err: error }, 'Connection lost'));
-  });
+  // An `error` event with no listener ends the process. The pool's event only repeats those of idle
+  // connections, so a connection that is inside a transaction needs its own listener.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => logger.warn('Connection lost')));
 
   const database = drizzle(pool);
   // Drizzle 0.45 never releases the connection when `begin` fails, so each PostgreSQL restart
