@@ -8,6 +8,7 @@ import {
   type RepositoryContext,
 } from './recordStore';
 import { createStreakRepository, type StreakRepository } from './streakRepository';
+import { createSyncRepository, type SyncRepository } from './syncRepository';
 
 export interface Repositories {
   catalog: CatalogRepository;
@@ -16,6 +17,7 @@ export interface Repositories {
   foods: FoodRepository;
   goals: GoalRepository;
   streaks: StreakRepository;
+  sync: SyncRepository;
 }
 
 export function createRepositories(
@@ -29,5 +31,6 @@ export function createRepositories(
     foods: createFoodRepository(context, catalog),
     goals: createGoalRepository(context),
     streaks: createStreakRepository(context),
+    sync: createSyncRepository(context),
   };
 }

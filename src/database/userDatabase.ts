@@ -17,6 +17,8 @@ export interface UserDatabase {
     work: (queries: Queries) => Promise<Result>,
     origin?: WriteOrigin,
   ) => Promise<Result>;
+  /** Like `write`, without the notification: for rows that no screen reads. */
+  writeSilently: <Result>(work: (queries: Queries) => Promise<Result>) => Promise<Result>;
   subscribe: (listener: (origin: WriteOrigin) => void) => () => void;
   close: () => Promise<void>;
 }
@@ -39,6 +41,7 @@ export async function openUserDatabase(connection: SqlConnection): Promise<UserD
       listeners.forEach((listener) => listener(origin));
       return result;
     },
+    writeSilently: (work) => mutex.runExclusive(() => queries.transaction(work)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -75,6 +75,16 @@ export interface RecordData {
 
 export type RecordType = keyof RecordData;
 
+/** One version of a record, as synchronization exchanges it. Null `data` is a deletion. */
+export type RecordVersion = {
+  [Type in RecordType]: {
+    type: Type;
+    id: string;
+    updatedAt: string;
+    data: RecordData[Type] | null;
+  };
+}[RecordType];
+
 export type StoredRecord<Type extends RecordType> = RecordData[Type] & {
   id: string;
   updatedAt: string;

@@ -1,8 +1,11 @@
 import { createRepositories, type Repositories } from '@/database/repositories';
 import { openUserDatabase, type UserDatabase } from '@/database/userDatabase';
-import { deleteDrafts, loadDraftStore, type DraftStore } from '@/store/draftStore';
+import { loadDraftStore, type DraftStore } from '@/store/draftStore';
+import { completeErasure } from './accountErasure';
+import { exchangeChanges } from './api/syncApi';
 import type { User } from './api/types';
 import type { Runtime } from './runtime';
+import { createSyncEngine, type SyncEngine } from './sync/syncEngine';
 
 /** The signed-in user's data on this phone. */
 export interface Account {
@@ -10,24 +13,27 @@ export interface Account {
   database: UserDatabase;
   repositories: Repositories;
   drafts: DraftStore;
+  sync: SyncEngine;
 }
 
 export async function openAccount(runtime: Runtime, user: User): Promise<Account> {
   const { databaseFiles, getCurrentTime, createId, catalog } = runtime;
+  await completeErasure(runtime);
   const database = await openUserDatabase(await databaseFiles.openUserDatabase(user.id));
   const context = { database, userId: user.id, getCurrentTime, createId };
   const repositories = createRepositories(context, catalog);
   // Completes the deletions whose undo period was cut short when the app last exited.
   await repositories.deletions.purge();
-  return { user, database, repositories, drafts: await loadDraftStore(user.id) };
+  await repositories.sync.initialize(runtime.sessionStore.getState().isNewAccount);
+  const sync = await createSyncEngine(repositories.sync, (request) =>
+    exchangeChanges(runtime.api, user.id, request),
+  );
+  return { user, database, repositories, sync, drafts: await loadDraftStore(user.id) };
 }
 
 /** After an expired session the records stay, so that unsynced ones upload at the next sign-in. */
 export async function closeAccount(runtime: Runtime, account: Account): Promise<void> {
+  account.sync.close();
   await account.database.close();
-  const { signOutReason } = runtime.sessionStore.getState();
-  if (signOutReason === 'requested' || signOutReason === 'accountDeleted') {
-    await runtime.databaseFiles.deleteUserDatabase(account.user.id);
-    await deleteDrafts(account.user.id);
-  }
+  await completeErasure(runtime);
 }

@@ -3,6 +3,7 @@ import {
   type CatalogRepository,
 } from '@/database/catalog/catalogRepository';
 import { createSessionStore, type SessionStore } from '@/store/sessionStore';
+import { completeErasure } from './accountErasure';
 import { createApiClient, type ApiClient } from './api/client';
 import type { AppServices } from './appServices';
 
@@ -19,10 +20,12 @@ export async function startRuntime(services: AppServices): Promise<Runtime> {
     services.databaseFiles.openCatalog(),
     sessionStore.getState().loadSession(),
   ]);
-  return {
+  const runtime = {
     ...services,
     api: createApiClient(services.http, sessionStore),
     catalog: createCatalogRepository(catalogConnection),
     sessionStore,
   };
+  await completeErasure(runtime);
+  return runtime;
 }

@@ -8,7 +8,7 @@ import { syncRecords } from './sync.tables.js';
 
 export const PAGE_SIZE = 2000;
 
-type ChangePage = Pick<SyncResponse, 'changes' | 'cursor' | 'hasMore'>;
+type ChangePage = Pick<SyncResponse, 'changes' | 'cursor' | 'latestCursor' | 'hasMore'>;
 
 function convertRowToChange(row: typeof syncRecords.$inferSelect): Change {
   const { type, id, updatedAt, deviceId, data } = row;
@@ -16,16 +16,20 @@ function convertRowToChange(row: typeof syncRecords.$inferSelect): Change {
   return { type, id, updatedAt: updatedAt.toISOString(), deviceId, data } as Change;
 }
 
+async function getLatestVersion(queries: Database | Transaction, userId: string): Promise<number> {
+  const [latest] = await queries
+    .select({ version: max(syncRecords.version) })
+    .from(syncRecords)
+    .where(eq(syncRecords.userId, userId));
+  return latest?.version ?? 0;
+}
+
 async function writeChanges(
   transaction: Transaction,
   userId: string,
   changes: Change[],
 ): Promise<void> {
-  const [latest] = await transaction
-    .select({ version: max(syncRecords.version) })
-    .from(syncRecords)
-    .where(eq(syncRecords.userId, userId));
-  const firstVersion = (latest?.version ?? 0) + 1;
+  const firstVersion = (await getLatestVersion(transaction, userId)) + 1;
   const rows = changes.map((change, index) => ({
     ...change,
     userId,
@@ -80,10 +84,13 @@ export class SyncRepository {
       .orderBy(syncRecords.version)
       .limit(PAGE_SIZE + 1);
     const pageRows = rows.slice(0, PAGE_SIZE);
+    const pageCursor = pageRows.at(-1)?.version ?? cursor;
+    const hasMore = rows.length > PAGE_SIZE;
     return {
       changes: pageRows.map(convertRowToChange),
-      cursor: pageRows.at(-1)?.version ?? cursor,
-      hasMore: rows.length > PAGE_SIZE,
+      cursor: pageCursor,
+      latestCursor: hasMore ? await getLatestVersion(this.database, userId) : pageCursor,
+      hasMore,
     };
   }
 

@@ -86,6 +86,7 @@ export const syncResponseSchema = z
     rejected: z.array(rejectionSchema),
     changes: z.array(changeSchema),
     cursor: z.int(),
+    latestCursor: z.int().meta({ description: 'The cursor of the last page, for progress.' }),
     hasMore: z.boolean(),
   })
   .meta({ id: 'SyncResponse' });

@@ -6,23 +6,31 @@ import type { Session } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+/** A 401 without one of these codes comes from a proxy and says nothing about the token. */
+const TOKEN_REFUSAL_CODES = ['unauthorized', 'account_deleted'];
+
 /** Both methods reject with an ApiError. */
 export interface ApiClient {
   /** Calls a public route. */
   requestPublic: <Body>(config: AxiosRequestConfig) => Promise<Body>;
-  /** Calls a route with the access token, and refreshes the token once if it is refused. */
-  request: <Body>(config: AxiosRequestConfig) => Promise<Body>;
+  /**
+   * Calls a route with the access token, and refreshes the token once if it is refused. With
+   * `userId`, the request is sent only while that user is signed in.
+   */
+  request: <Body>(config: AxiosRequestConfig, userId?: string) => Promise<Body>;
 }
 
-function isUnauthorized(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status === 401;
+function isTokenRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && TOKEN_REFUSAL_CODES.includes(error.code);
 }
 
 export function createApiClient(http: AppServices['http'], sessionStore: SessionStore): ApiClient {
   const axios = createAxios({
     ...http,
     timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
+    // By default axios returns a truncated JSON body as a string.
+    responseType: 'json',
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
   });
   let pendingRefresh: Promise<void> | null = null;
 
@@ -43,36 +51,39 @@ export function createApiClient(http: AppServices['http'], sessionStore: Session
     return sessionStore.getState().session === session;
   }
 
+  function getSession(userId: string | undefined): Session {
+    const { session } = sessionStore.getState();
+    if (session && (userId === undefined || session.user.id === userId)) return session;
+    throw new ApiError('unauthorized', 401);
+  }
+
   /** Only a refusal by the server ends the session; a network failure leaves it for a retry. */
   async function refreshSession(session: Session): Promise<void> {
-    const { saveSession, endSession } = sessionStore.getState();
+    const { renewSession, endSession } = sessionStore.getState();
     try {
       const data = { refreshToken: session.refreshToken };
       const renewed = await requestPublic<Session>({ method: 'POST', url: '/auth/refresh', data });
-      if (isCurrent(session)) await saveSession(renewed);
+      await renewSession(session, renewed);
     } catch (error) {
-      if (isUnauthorized(error) && isCurrent(session)) {
+      if (isTokenRefusal(error) && isCurrent(session)) {
         await endSession(error.code === 'account_deleted' ? 'accountDeleted' : 'expired');
       }
       throw error;
     }
   }
 
-  async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
-    const { session } = sessionStore.getState();
-    if (!session) throw new ApiError('unauthorized', 401);
+  async function request<Body>(config: AxiosRequestConfig, userId?: string): Promise<Body> {
+    const session = getSession(userId);
     try {
       return await requestAs(session, config);
     } catch (error) {
-      if (!isUnauthorized(error)) throw error;
+      if (!isTokenRefusal(error)) throw error;
       if (isCurrent(session)) {
         pendingRefresh ??= refreshSession(session).finally(() => (pendingRefresh = null));
         await pendingRefresh;
       }
-      const renewed = sessionStore.getState().session;
       // A request of one account must never be repeated with another account's token.
-      if (renewed?.user.id !== session.user.id) throw error;
-      return requestAs(renewed, config);
+      return requestAs(getSession(session.user.id), config);
     }
   }
 
