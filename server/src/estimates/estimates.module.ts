@@ -3,6 +3,7 @@ import { MulterModule, type MulterModuleOptions } from '@nestjs/platform-express
 import { CONFIG, type Config } from '../config/config.js';
 import { RateLimitModule } from '../rate-limit/rate-limit.module.js';
 import { SyncModule } from '../sync/sync.module.js';
+import { CatalogModule } from './catalog.module.js';
 import { EstimatesController } from './estimates.controller.js';
 import { EstimatesRepository } from './estimates.repository.js';
 import { EstimatesService } from './estimates.service.js';
@@ -22,6 +23,7 @@ function createUploadOptions(config: Config): MulterModuleOptions {
 @Module({
   imports: [
     MulterModule.registerAsync({ inject: [CONFIG], useFactory: createUploadOptions }),
+    CatalogModule,
     RateLimitModule,
     SyncModule,
   ],
