@@ -14,6 +14,10 @@ import type { Product } from './product.js';
  */
 const MAX_STORED_PREFIX_LENGTH = 2;
 
+const MAX_CACHED_WORD_COUNT = 50_000;
+/** Product names repeat few words, and stemming them again would slow an import by a quarter. */
+const lexemesByWord = new Map<string, string>();
+
 export interface SearchQuery {
   /** A tsquery: every word matches as a prefix or by its stem. */
   prefixQuery: string;
@@ -30,17 +34,23 @@ function getStemLexemes(word: string): string[] {
   return getPossibleStems(word, stemmer).map((stem) => `'=${stem}'`);
 }
 
-function getWordLexemes(word: string): string[] {
-  const prefixLexemes = Array.from({ length: MAX_STORED_PREFIX_LENGTH }, (_, index) =>
-    formatPrefixLexeme(word.slice(0, index + 1)),
-  );
-  return [`'${word}'`, ...getStemLexemes(word), ...prefixLexemes];
+function formatWordLexemes(word: string): string {
+  let lexemes = lexemesByWord.get(word);
+  if (lexemes === undefined) {
+    const prefixLexemes = Array.from({ length: MAX_STORED_PREFIX_LENGTH }, (_, index) =>
+      formatPrefixLexeme(word.slice(0, index + 1)),
+    );
+    lexemes = [`'${word}'`, ...getStemLexemes(word), ...prefixLexemes].join(' ');
+    if (lexemesByWord.size === MAX_CACHED_WORD_COUNT) lexemesByWord.clear();
+    lexemesByWord.set(word, lexemes);
+  }
+  return lexemes;
 }
 
 /** Returns the tsvector literal under which `product` is found. */
 export function createSearchVector(product: Product): string {
   const words = getNormalizedWords([product.nameLocal, product.name, product.brand].join(' '));
-  return [...new Set(words)].flatMap(getWordLexemes).join(' ');
+  return [...new Set(words)].map(formatWordLexemes).join(' ');
 }
 
 function getMatchingLexemes(word: string): string[] {

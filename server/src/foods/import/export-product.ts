@@ -2,6 +2,7 @@ import {
   BOUNDS,
   getInStoreItemCode,
   hasValidCheckDigit,
+  isInRange,
   normalizeBarcode,
   normalizeText,
 } from '@tanjir/food-core';
@@ -9,7 +10,7 @@ import {
 import type { Product } from '../product.js';
 import { getCategoryIllustration } from './category-illustrations.js';
 import type { ExportRow } from './export-file.js';
-import { parseNutrients, type NutrientSkipReason } from './export-nutrients.js';
+import { parseNumberCell, parseNutrients, type NutrientSkipReason } from './export-nutrients.js';
 import { createPortions } from './export-portions.js';
 
 export type SkipReason =
@@ -19,6 +20,7 @@ export type SkipReason =
   | 'in_store_barcode'
   | 'missing_name'
   | 'invalid_utf8'
+  | 'invalid_date'
   | 'flagged_by_source'
   | 'all_zero';
 
@@ -46,6 +48,7 @@ const HTML_ENTITIES: Record<string, string> = {
   '&gt;': '>',
   '&nbsp;': ' ',
 };
+const EARLIEST_MODIFICATION_TIME = Date.UTC(2000, 0);
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** The export strips a code's leading zeros and pads it again to 8 or 13 digits. */
@@ -67,10 +70,13 @@ function cleanName(cell: string): string {
     .trimEnd();
 }
 
-/** Returns null unless `cell` is a Unix time in seconds, not in the future. */
-function parseModifiedAt(cell: string): Date | null {
-  const milliseconds = /^\d{9,10}$/.test(cell) ? Number(cell) * 1000 : Infinity;
-  return milliseconds <= Date.now() ? new Date(milliseconds) : null;
+/** `cell` is a Unix time in seconds. A future time would block every later update of the row. */
+function parseModifiedAt(cell: string): Date | null | 'invalid_date' {
+  const seconds = parseNumberCell(cell);
+  if (seconds === null) return null;
+  const milliseconds = seconds * 1000;
+  const isValid = isInRange(milliseconds, { min: EARLIEST_MODIFICATION_TIME, max: Date.now() });
+  return isValid ? new Date(milliseconds) : 'invalid_date';
 }
 
 function splitList(cell: string): string[] {
@@ -88,6 +94,8 @@ export function parseExportProduct(row: ExportRow): Product | SkipReason {
   if (`${name}${brand}`.includes(REPLACEMENT_CHARACTER)) return 'invalid_utf8';
   if (normalizeText(name) === '') return 'missing_name';
   if (row.data_quality_errors_tags !== '') return 'flagged_by_source';
+  const modifiedAt = parseModifiedAt(row.last_modified_t);
+  if (modifiedAt === 'invalid_date') return modifiedAt;
 
   const nutrients = parseNutrients(row);
   if (typeof nutrients === 'string') return nutrients;
@@ -104,7 +112,7 @@ export function parseExportProduct(row: ExportRow): Product | SkipReason {
     brand: brand || null,
     illustration,
     portions: createPortions(row, fatPer100),
-    modifiedAt: parseModifiedAt(row.last_modified_t),
+    modifiedAt,
     isReviewed: false,
     isRegional:
       REGION_BARCODE_PATTERN.test(barcode) ||

@@ -106,11 +106,20 @@ describe('importProducts', () => {
 
   describe.each(['before', 'after'])('with a reviewed row stored %s the import', (order) => {
     it.each([
-      ['keeps it over an older row', '2024-12-31', row.last_modified_t, 170],
-      ['keeps it over a row without a date', '2019-12-31', '', 170],
-      ['keeps it when it has no date', null, row.last_modified_t, 170],
-      ['takes only the values of a newer row', '2019-12-31', row.last_modified_t, 165],
-    ])('%s', async (_description, reviewedDate, exportTime, kcalPer100) => {
+      { title: 'keeps it over an older row', reviewedDate: '2024-12-31', kcalPer100: 170 },
+      {
+        title: 'keeps it over an undated row',
+        reviewedDate: '2019-12-31',
+        exportTime: '',
+        kcalPer100: 170,
+      },
+      { title: 'keeps it when it is undated', reviewedDate: null, kcalPer100: 170 },
+      {
+        title: 'takes only the values of a newer row',
+        reviewedDate: '2019-12-31',
+        kcalPer100: 165,
+      },
+    ])('$title', async ({ reviewedDate, exportTime = row.last_modified_t, kcalPer100 }) => {
       const reviewedProduct = createProduct('Reviewed', {
         barcode: row.code,
         kcalPer100: 170,

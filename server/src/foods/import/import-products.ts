@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Product } from '../product.js';
 import type { ProductsRepository } from '../products.repository.js';
 import { readExportRows } from './export-file.js';
@@ -12,6 +13,19 @@ export interface ImportCounts {
   /** Valid rows whose stored product is the same or newer. */
   unchangedCount: number;
   skippedCounts: Partial<Record<SkipReason, number>>;
+}
+
+type RowResult = Product | SkipReason;
+
+async function* readBatches(filePath: string): AsyncGenerator<RowResult[]> {
+  let batch: RowResult[] = [];
+  for await (const row of readExportRows(filePath)) {
+    batch.push(row === null ? 'wrong_cell_count' : parseExportProduct(row));
+    if (batch.length < BATCH_SIZE) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
 }
 
 /**
@@ -29,27 +43,21 @@ export async function importProducts(
     unchangedCount: 0,
     skippedCounts: {},
   };
-  let batch: Product[] = [];
-
-  async function writeBatch(): Promise<void> {
-    const writtenCount = await repository.upsertProducts(batch);
+  // The stream parses the next batch while PostgreSQL writes the current one.
+  const batches: AsyncIterable<RowResult[]> = Readable.from(readBatches(filePath), {
+    highWaterMark: 1,
+  });
+  for await (const results of batches) {
+    const products = results.filter((result) => typeof result !== 'string');
+    const writtenCount = await repository.upsertProducts(products);
+    counts.readCount += results.length;
     counts.writtenCount += writtenCount;
-    counts.unchangedCount += batch.length - writtenCount;
-    batch = [];
+    counts.unchangedCount += products.length - writtenCount;
+    for (const reason of results.filter((result) => typeof result === 'string')) {
+      counts.skippedCounts[reason] = (counts.skippedCounts[reason] ?? 0) + 1;
+    }
     onProgress?.(counts);
   }
-
-  for await (const row of readExportRows(filePath)) {
-    counts.readCount += 1;
-    const result = row === null ? 'wrong_cell_count' : parseExportProduct(row);
-    if (typeof result === 'string') {
-      counts.skippedCounts[result] = (counts.skippedCounts[result] ?? 0) + 1;
-    } else {
-      batch.push(result);
-    }
-    if (counts.readCount % BATCH_SIZE === 0) await writeBatch();
-  }
-  await writeBatch();
   await repository.vacuumProducts();
   return counts;
 }
