@@ -4,14 +4,14 @@ import { createProductId } from '@tanjir/food-core/catalog';
 import { NotFoundError, ValidationError } from '../http/api-error.js';
 import { SEARCH_TIERS } from './product.js';
 import { ProductsRepository } from './products.repository.js';
-import type { ProductRow } from './products.tables.js';
+import type { StoredProduct } from './products.tables.js';
 import { createSearchQuery } from './search-terms.js';
 
 export const MAX_RESULT_COUNT = 20;
 /** Leaves enough rows after the package sizes of each product are merged. */
 const ROW_COUNT_PER_TIER = 3 * MAX_RESULT_COUNT;
 
-function createFood(product: ProductRow): Food {
+function createFood(product: StoredProduct): Food {
   const { barcode, name, nameLocal, brand, portions, illustration, modifiedAt } = product;
   return {
     id: createProductId(barcode),
@@ -36,7 +36,7 @@ function createFood(product: ProductRow): Food {
 }
 
 /** Returns a key that the package sizes of one product share. */
-function getProductKey({ nameLocal, brand, kcalPer100 }: ProductRow): string {
+function getProductKey({ nameLocal, brand, kcalPer100 }: StoredProduct): string {
   return [normalizeText(nameLocal), normalizeText(brand ?? ''), Math.round(kcalPer100)].join('|');
 }
 
@@ -59,10 +59,10 @@ export class FoodsService {
     return (product ? [product] : await this.searchProducts(text)).map(createFood);
   }
 
-  private async searchProducts(text: string): Promise<ProductRow[]> {
+  private async searchProducts(text: string): Promise<StoredProduct[]> {
     const query = createSearchQuery(text);
     if (query === null) return [];
-    const productsByKey = new Map<string, ProductRow>();
+    const productsByKey = new Map<string, StoredProduct>();
     for (const tier of Object.values(SEARCH_TIERS)) {
       const rows = await this.productsRepository.searchProducts(query, tier, ROW_COUNT_PER_TIER);
       for (const row of rows) {

@@ -17,6 +17,7 @@ await new ProductsRepository(testApp.database).upsertProducts([
   createProduct('Đuveč'),
   createProduct('Pileća salama'),
   createProduct('Mlijeko'),
+  createProduct('Vollmilchschokolade'),
   createProduct('Keks bez šećera'),
   createProduct('Keks sa šećerom'),
   createProduct('Bombone', { brand: "M&M's" }),
@@ -73,6 +74,7 @@ describe('GET /foods/search', () => {
   it.each([
     ['a prefix', 'anan', 'Ananas'],
     ['a two-letter prefix', 'an', 'Ananas'],
+    ['a long prefix', 'vollmilchschoko', 'Vollmilchschokolade'],
     ['no diacritics', 'duvec', 'Đuveč'],
     ['dj for đ', 'djuvec', 'Đuveč'],
     ['upper-case Cyrillic', 'ЂУВЕЧ', 'Đuveč'],

@@ -3,11 +3,13 @@ import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { DATABASE, type Database } from '../database/database.js';
 import { getSearchTier, type Product, type SearchTier } from './product.js';
-import { type ProductRow, products } from './products.tables.js';
+import { type ProductRow, products, type StoredProduct } from './products.tables.js';
 import { createSearchVector, type SearchQuery } from './search-terms.js';
 
 /** Bounds the time of a search: a tier with more matches is ranked on this many of them. */
 const MAX_CANDIDATE_COUNT = 1000;
+
+const { searchVector, ...STORED_COLUMNS } = getTableColumns(products);
 
 const DESCRIPTION_FIELDS = [
   'name',
@@ -75,32 +77,36 @@ function createRowsSelection(rows: ProductRow[]): SQL {
 export class ProductsRepository {
   constructor(@Inject(DATABASE) private readonly database: Database) {}
 
-  async findProduct(barcode: string): Promise<ProductRow | undefined> {
+  async findProduct(barcode: string): Promise<StoredProduct | undefined> {
     const [product] = await this.database
-      .select()
+      .select(STORED_COLUMNS)
       .from(products)
       .where(eq(products.barcode, barcode));
     return product;
   }
 
-  searchProducts(query: SearchQuery, tier: SearchTier, limit: number): Promise<ProductRow[]> {
+  searchProducts(query: SearchQuery, tier: SearchTier, limit: number): Promise<StoredProduct[]> {
     // The subquery hides the words from the planner. It would otherwise scan the table for frequent
     // words, which reads every row when those words never occur together.
-    const matchesWords = sql`${products.searchVector} @@ (select ${query.prefixQuery}::tsquery)`;
+    const matchesWords = sql`${searchVector} @@ (select ${query.prefixQuery}::tsquery)`;
     const candidates = this.database
-      .select()
+      .select({
+        product: STORED_COLUMNS,
+        hasWholeWords: sql`${searchVector} @@ ${query.stemQuery}::tsquery`.as('has_whole_words'),
+      })
       .from(products)
       .where(and(eq(products.searchTier, tier), matchesWords))
       .limit(MAX_CANDIDATE_COUNT)
       .as('candidates');
+    const { product, hasWholeWords } = candidates;
     return this.database
-      .select()
+      .select({ ...product })
       .from(candidates)
       .orderBy(
-        desc(sql`${candidates.searchVector} @@ ${query.stemQuery}::tsquery`),
-        desc(candidates.scanCount),
-        sql`length(${candidates.nameLocal})`,
-        candidates.barcode,
+        desc(hasWholeWords),
+        desc(product.scanCount),
+        sql`length(${product.nameLocal})`,
+        product.barcode,
       )
       .limit(limit);
   }

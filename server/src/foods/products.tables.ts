@@ -46,3 +46,4 @@ export const products = pgTable(
 );
 
 export type ProductRow = typeof products.$inferSelect;
+export type StoredProduct = Omit<ProductRow, 'searchVector'>;
