@@ -1,8 +1,9 @@
 import { stemmer } from '@orama/stemmers/serbian';
 import {
   type CatalogFood,
-  createPostings,
+  calculatePostingPoints,
   createSearchDocument,
+  getDocumentTerms,
   getTermKeys,
 } from '@tanjir/food-core';
 import Database from 'better-sqlite3';
@@ -28,8 +29,8 @@ function insertSearchIndex(database: Database.Database, foods: readonly CatalogF
   const terms = new Set<string>();
   foods.map(createSearchDocument).forEach((document, foodKey) => {
     insertDocument.run(foodKey, JSON.stringify(document));
-    for (const [term, points] of createPostings(document)) {
-      insertPosting.run(term, foodKey, points);
+    for (const term of getDocumentTerms(document)) {
+      insertPosting.run(term, foodKey, calculatePostingPoints(document, term));
       terms.add(term);
     }
   });

@@ -13,6 +13,7 @@ export * from './amount/readAmount.ts';
 export * from './amount/resolveAmount.ts';
 export * from './search/candidates.ts';
 export * from './search/memoryIndex.ts';
+export * from './search/nameMatch.ts';
 export * from './search/nameQuery.ts';
 export * from './search/query.ts';
 export * from './search/queryWords.ts';

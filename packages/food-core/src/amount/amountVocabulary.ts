@@ -131,7 +131,7 @@ export const UNIT_WORDS = createLookup<UnitMeaning>([
   ['čen čena čenova češanj češnja češnjeva clove cloves', { unit: 'clove' }],
   [`${declineFeminine('glavica')} head heads`, { unit: 'head' }],
   ['list lista listova leaf leaves', { unit: 'leaf' }],
-  [`${declineFeminine('veza vezica')} grozd grozda bunch`, { unit: 'bunch' }],
+  [`${declineFeminine('veza vezica')} grozd bunch`, { unit: 'bunch' }],
   [`${declineMasculine('struk')} ${declineFeminine('stabljika')} stalk stalks`, { unit: 'stalk' }],
   ['prstohvat prstohvata pinch', { unit: 'pinch' }],
 ]);

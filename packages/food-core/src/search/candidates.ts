@@ -1,5 +1,5 @@
 import { MATCH_QUALITY, type Query, type QueryWord } from './query.ts';
-import { getWordWeight, matchDocument } from './ranking.ts';
+import { getWordWeight, matchDocument } from './nameMatch.ts';
 import type { SearchDocument } from './searchDocument.ts';
 
 /**
@@ -17,6 +17,8 @@ export interface TermProbe {
 /** Sorts after every letter that a term can contain, in UTF-8 and in UTF-16. */
 const LAST_CHARACTER = '\uffff';
 const POINTS_PER_QUALITY = 100;
+/** Stands in for the ranking's lower quality of a prefix that is not in the Serbian name. */
+const HIDDEN_TERM_PENALTY = 15;
 
 export function createTermProbes(query: Query): TermProbe[] {
   return query.flatMap((word, wordIndex) => {
@@ -35,22 +37,21 @@ export function createTermProbes(query: Query): TermProbe[] {
   });
 }
 
-/** Returns, for each term of `document`, the food's score in a search for that term alone. */
-export function createPostings(document: SearchDocument): Map<string, number> {
-  const terms = [...document.phrases.flatMap((phrase) => phrase.terms), ...document.brandTerms];
-  const postings = new Map<string, number>();
-  for (const term of new Set(terms)) {
-    const word: QueryWord = {
-      text: term,
-      isOptional: false,
-      isNegated: false,
-      isComplement: false,
-      isPrefixAllowed: true,
-      // An empty map scores the term as a prefix, which prefers the displayed name.
-      termQualities: new Map(),
-    };
-    const score = matchDocument([word], document)?.score ?? 0;
-    postings.set(term, Math.round(score + document.prior));
-  }
-  return postings;
+export function getDocumentTerms(document: SearchDocument): Set<string> {
+  return new Set([...document.phrases.flatMap((phrase) => phrase.terms), ...document.brandTerms]);
+}
+
+/** Returns the food's score in a search for `term` alone. */
+export function calculatePostingPoints(document: SearchDocument, term: string): number {
+  const word: QueryWord = {
+    text: term,
+    isOptional: false,
+    isNegated: false,
+    isComplement: false,
+    isPrefixAllowed: false,
+    termQualities: new Map([[term, MATCH_QUALITY.exact]]),
+  };
+  const isHidden = document.phrases[0]?.terms.includes(term) !== true;
+  const score = matchDocument([word], document)?.score ?? 0;
+  return Math.round(score + document.prior - (isHidden ? HIDDEN_TERM_PENALTY : 0));
 }

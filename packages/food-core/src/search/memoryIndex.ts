@@ -1,9 +1,9 @@
 import type { CatalogFood, Food } from '../food.ts';
 import type { Stemmer } from '../text/stemming.ts';
-import { createPostings, type TermProbe } from './candidates.ts';
+import { calculatePostingPoints, getDocumentTerms, type TermProbe } from './candidates.ts';
 import { calculateHistoryPoints } from './ranking.ts';
 import { createSearchDocument, type SearchDocument } from './searchDocument.ts';
-import { getTermKeys, type TermEntry } from './termKeys.ts';
+import { getKeyInitial, getTermKeys, type TermEntry } from './termKeys.ts';
 
 export interface CandidateRequest {
   probes: readonly TermProbe[];
@@ -29,28 +29,48 @@ function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value
   else values.push(value);
 }
 
+function memoize<Value>(calculate: (key: string) => Value): (key: string) => Value {
+  const values = new Map<string, Value>();
+  return (key) => {
+    const value = values.get(key) ?? calculate(key);
+    values.set(key, value);
+    return value;
+  };
+}
+
+/**
+ * Keys and postings are calculated on first use, one initial letter or term at a time, so a user
+ * with many foods does not wait for all of them. A typo in the first letter is therefore not found.
+ */
 export function createMemoryIndex(
   foods: readonly (Food | CatalogFood)[],
   stemmer: Stemmer,
 ): MemoryIndex {
-  const postingsByTerm = new Map<string, Posting[]>();
+  const documentsByTerm = new Map<string, SearchDocument[]>();
   for (const document of foods.map(createSearchDocument)) {
-    createPostings(document).forEach((points, term) => {
-      appendValue(postingsByTerm, term, { document, points });
-    });
+    for (const term of getDocumentTerms(document)) appendValue(documentsByTerm, term, document);
   }
-  const terms = [...postingsByTerm.keys()];
-  const entriesByKey = new Map<string, TermEntry[]>();
-  for (const term of terms) {
-    for (const key of getTermKeys(term, stemmer)) appendValue(entriesByKey, key, { key, term });
-  }
+  const termsByInitial = new Map<string, string[]>();
+  for (const term of documentsByTerm.keys()) appendValue(termsByInitial, getKeyInitial(term), term);
+
+  const getDictionary = memoize((initial) => {
+    const entriesByKey = new Map<string, TermEntry[]>();
+    for (const term of termsByInitial.get(initial) ?? []) {
+      for (const key of getTermKeys(term, stemmer)) appendValue(entriesByKey, key, { key, term });
+    }
+    return entriesByKey;
+  });
+  const getPostings = memoize((term): Posting[] =>
+    (documentsByTerm.get(term) ?? []).map((document) => ({
+      document,
+      points: calculatePostingPoints(document, term),
+    })),
+  );
 
   function findPostings({ firstTerm, lastTerm }: TermProbe): Posting[] {
-    const probedTerms =
-      firstTerm === lastTerm
-        ? [firstTerm]
-        : terms.filter((term) => term >= firstTerm && term <= lastTerm);
-    return probedTerms.flatMap((term) => postingsByTerm.get(term) ?? []);
+    return (termsByInitial.get(getKeyInitial(firstTerm)) ?? [])
+      .filter((term) => term >= firstTerm && term <= lastTerm)
+      .flatMap(getPostings);
   }
 
   function findCandidates({ probes, useCounts, limit }: CandidateRequest): SearchDocument[] {
@@ -77,7 +97,8 @@ export function createMemoryIndex(
 
   return {
     foodsById: new Map(foods.map((food) => [food.id, food])),
-    findTermEntries: (keys) => keys.flatMap((key) => entriesByKey.get(key) ?? []),
+    findTermEntries: (keys) =>
+      keys.flatMap((key) => getDictionary(getKeyInitial(key)).get(key) ?? []),
     findCandidates,
   };
 }

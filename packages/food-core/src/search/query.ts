@@ -29,6 +29,7 @@ export type Query = readonly QueryWord[];
 
 type Dictionary = ReadonlyMap<string, string[]>;
 
+const MIN_NUMBER_CLOSENESS = 0.85;
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 const MIN_LENGTH_FOR_PREFIX_TYPO = 5;
 const MIN_DERIVATION_STEM_LENGTH = 5;
@@ -103,7 +104,7 @@ function matchWord(typedWord: TypedWord, joinedTerms: Set<string>, dictionary: D
     if (isDerivedTerm(typedWord, term)) addTerms(word, [term], MATCH_QUALITY.derived);
     if (!isKnownWord) addTerms(word, [term], calculateTypoQuality(typedWord, term));
   }
-  const hasCloseTerm = Math.max(...word.termQualities.values()) >= MATCH_QUALITY.oneTypo;
+  const hasCloseTerm = Math.max(...word.termQualities.values()) >= MATCH_QUALITY.prefixWithTypo;
   return isKnownWord || hasCloseTerm ? [word] : (splitWord(typedWord, dictionary) ?? [word]);
 }
 
@@ -122,9 +123,18 @@ export function createQuery(
   });
 }
 
+/** "Mleko 1,6" is closer to 1,5% than to 2%. */
+function calculateNumberQuality(word: QueryWord, term: string): number {
+  if (!word.text.includes('.')) return 0;
+  const ratio = Number(word.text) / Number(term);
+  const closeness = Math.min(ratio, 1 / ratio);
+  return closeness >= MIN_NUMBER_CLOSENESS ? MATCH_QUALITY.shortestPrefix * closeness ** 4 : 0;
+}
+
 /** Returns 0 when `term` does not match `word`. */
 export function getMatchQuality(word: QueryWord, term: string): number {
-  const quality = word.termQualities.get(term) ?? 0;
+  const quality =
+    word.termQualities.get(term) ?? (word.isOptional ? calculateNumberQuality(word, term) : 0);
   if (!word.isPrefixAllowed || !term.startsWith(word.text)) return quality;
   const { shortestPrefix, longestPrefix } = MATCH_QUALITY;
   const typedShare = word.text.length / term.length;

@@ -48,6 +48,11 @@ function getSplits(word: string): [string, string][] {
   return splits;
 }
 
+function isOptionalWord(word: string, isUnfinished: boolean): boolean {
+  const isInitial = word.length === 1 && !isUnfinished;
+  return isInitial || isNumberWord(word) || isDescriptor(word) || isFunctionWord(word);
+}
+
 export function getTypedWords(foodText: string, options: QueryOptions): TypedWord[] {
   const { stemmer, isPrefixAllowed } = options;
   const words = getNormalizedWords(foodText)
@@ -59,8 +64,9 @@ export function getTypedWords(foodText: string, options: QueryOptions): TypedWor
 
   words.forEach((text, index) => {
     const nextWord = words[index + 1];
+    const isUnfinished = isPrefixAllowed && nextWord === undefined;
     // While the user types, a final "sa" can still become "salata".
-    if (isFunctionWord(text) && !(isPrefixAllowed && nextWord === undefined)) {
+    if (isFunctionWord(text) && !isUnfinished) {
       if (!CONJUNCTIONS.has(text)) isNegated = NEGATIONS.has(text);
       isComplement ||= PREPOSITIONS.has(text) && typedWords.length > 0;
       return;
@@ -68,7 +74,7 @@ export function getTypedWords(foodText: string, options: QueryOptions): TypedWor
     const stems = getPossibleStems(text, stemmer);
     typedWords.push({
       text,
-      isOptional: isNegated || isNumberWord(text) || isDescriptor(text) || isFunctionWord(text),
+      isOptional: isNegated || isOptionalWord(text, isUnfinished),
       isNegated,
       isComplement,
       isPrefixAllowed: isPrefixAllowed && (nextWord === undefined || !isNumberWord(text)),

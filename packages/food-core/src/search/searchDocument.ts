@@ -8,9 +8,11 @@ import { CONJUNCTIONS, isDescriptor, NEGATIONS, PREPOSITIONS } from '../text/wor
  */
 export type TermRole = 'head' | 'complement' | 'qualifier' | 'detail' | 'negated';
 
+export type PhraseKind = 'local' | 'english' | 'alias';
+
 /** One name of a food. `roles` is parallel to `terms`. */
 export interface Phrase {
-  isLocalName: boolean;
+  kind: PhraseKind;
   terms: string[];
   roles: TermRole[];
 }
@@ -21,17 +23,18 @@ export interface SearchDocument {
   barcode: string | null;
   /** Score points that do not depend on the query. */
   prior: number;
+  /** The Serbian name is first. */
   phrases: Phrase[];
   brandTerms: string[];
 }
 
-const POINTS_PER_POPULARITY = 0.25;
-const PRIORS = { plainFood: 2, dish: 0, product: -8, cachedProduct: 4, customFood: 30 };
+const POINTS_PER_POPULARITY = 0.3;
+const PRIORS = { plainFood: 2, dish: 0, product: -6, cachedProduct: 6, customFood: 36 };
 /** A comma between digits is a decimal separator. */
 const CLAUSE_SEPARATOR_PATTERN = /,(?!\d)|\(/;
 
-function createPhrase(name: string, isLocalName: boolean): Phrase {
-  const phrase: Phrase = { isLocalName, terms: [], roles: [] };
+function createPhrase(name: string, kind: PhraseKind): Phrase {
+  const phrase: Phrase = { kind, terms: [], roles: [] };
   name.split(CLAUSE_SEPARATOR_PATTERN).forEach((clause, clauseIndex) => {
     let role: TermRole = clauseIndex === 0 ? 'head' : 'qualifier';
     for (const word of getNormalizedWords(clause)) {
@@ -61,12 +64,16 @@ function calculatePrior(food: Food | CatalogFood): number {
 
 export function createSearchDocument(food: Food | CatalogFood): SearchDocument {
   const aliases = 'aliases' in food ? food.aliases : [];
-  const names = [...new Set([food.nameLocal, food.name, ...aliases])];
+  const englishNames = food.name === food.nameLocal ? [] : [food.name];
   return {
     foodId: food.id,
     barcode: food.barcode,
     prior: calculatePrior(food),
-    phrases: names.map((name, index) => createPhrase(name, index === 0)),
+    phrases: [
+      createPhrase(food.nameLocal, 'local'),
+      ...englishNames.map((name) => createPhrase(name, 'english')),
+      ...aliases.map((alias) => createPhrase(alias, 'alias')),
+    ],
     brandTerms: getNormalizedWords(food.brand ?? ''),
   };
 }

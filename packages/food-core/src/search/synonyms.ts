@@ -12,15 +12,15 @@ const SYNONYM_GROUPS = `
   pomorandža naranča narandža; kajsija marelica; sočivo leća; leblebija slanutak naut;
   pečurke gljive šampinjoni; tikva bundeva buča; patlidžan patliđan melancana; susam sezam;
   testenina tjestenina pasta makarone; kafa kava kahva; puter maslac buter; sirće ocat; so sol;
-  sos umak preliv; džem pekmez marmelada; šnicla odrezak; ćufte okruglice polpete; sir sirenje;
+  sos umak preliv; džem pekmez marmelada; šnicla odrezak; ćufte ćofte polpete; sir sirenje;
   ovseni zobeni ovas zob; ćureći pureći ćuretina puretina; jagnjeći janjeći jagnjetina janjetina;
-  pileći piletina pile kokošiji; svinjski svinjetina; juneći junetina; goveđi govedina;
+  pileći piletina pile; svinjski svinjetina; juneći junetina; goveđi govedina;
   teleći teletina; tuna tunjevina; riba riblji; povrće povrtni; voće voćni; kuvan baren obaren skuvan;
   pečen ispečen zapečen rerna pećnica; pržen ispržen; pohovan pohan paniran; dinstan pirjan;
   roštilj grilovan gril žar; dimljen prodimljen; suv sušen; mleven samleven faširan; punjen filovan;
   konzerva konzerviran; integralni celozrni; ražani raženi; heljda heljdin; kikiriki kikirikijev;
-  nemastan nemasni obran light lajt; pica pizza; kola cola; koka coca; vanila vanilija; čoko čokolada;
-  kolač kolačić; jaje jajce; grudi prsa; file filet; ceđen isceđen; gaziran kisela; zero nula;
+  nemastan nemasni obran light lajt; pica pizza; kola cola; koka coca; vanila vanilija; čia čija;
+  kolač kolačić; jaje jajce; grudi prsa; file filet; ceđen isceđen; gaziran kisela; 2 dva; 3 tri; 4 četiri;
   yogurt yoghurt; boiled cooked; roast roasted baked; donut doughnut
 `;
 

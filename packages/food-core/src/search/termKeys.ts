@@ -31,3 +31,12 @@ export function getTypoKeys(word: string): string[] {
 export function getTermKeys(term: string, stemmer: Stemmer): string[] {
   return [...new Set([term, ...getPossibleStems(term, stemmer), ...getTypoKeys(term)])];
 }
+
+/** Letters that `simplifySpelling` can change at the start of a word. */
+const INITIAL_REPLACEMENTS: Record<string, string> = { w: 'v', x: 'k', y: 'i' };
+
+/** Returns the first letter that a term shares with its stems and its undeleted typo key. */
+export function getKeyInitial(key: string): string {
+  const initial = key.charAt(key.startsWith(TYPO_KEY_MARKER) ? 1 : 0);
+  return INITIAL_REPLACEMENTS[initial] ?? initial;
+}

@@ -13,15 +13,20 @@ const CASE_ENDING_PATTERN = /^(.{4,})(?:ama|ima)$|^(.{3,}?)(?:og|eg|ih|om|oj|[ae
 /** Endings that are also the last letters of some base forms (badem, salama), with replacements. */
 const AMBIGUOUS_ENDINGS: readonly (readonly [RegExp, string])[] = [
   [/[aeiou]$/, ''],
-  [/(?:em|im|ima|ama|oga|ome|[oe]v(?:i|a|e|ima)|et(?:a|u|om))$/, ''],
+  [/(?:em|im|ima|ama|oga|ome|et(?:a|u|om))$/, ''],
+  // Long plurals: sokovi, sirevi. Sirovi (raw) is not a plural of sir.
+  [/^(?!sirov)(.+)[oe]v(?:i|a|e|ima)$/, '$1'],
   // Fleeting a: grašak and graška, višanja and višnja.
   [/^(.{3,})a(c|k|nj|r|n)a?$/, '$1$2'],
   // Sibilarization: čvarci and čvarak, orasi and orah.
   [/ci(?:ma)?$/, 'k'],
   [/asi(?:ma)?$/, 'ah'],
-  // English plurals.
-  [/(?:[io]?e|([^aeiou]))s$/, '$1'],
 ];
+
+function getEnglishPlural(word: string): string {
+  if (/[^aeiou]y$/.test(word)) return `${word.slice(0, -1)}ies`;
+  return /(?:[cs]h|to)$/.test(word) ? `${word}es` : `${word}s`;
+}
 
 function stemSpelling(spelling: string, stemmer: Stemmer): string {
   const match = CASE_ENDING_PATTERN.exec(spelling);
@@ -44,6 +49,10 @@ export function getPossibleStems(word: string, stemmer: Stemmer): string[] {
   for (const [pattern, replacement] of AMBIGUOUS_ENDINGS) {
     const base = spelling.replace(pattern, replacement);
     if (base.length >= MIN_BASE_LENGTH) stems.add(base);
+  }
+  // An English plural has no stem of its own: its singular lists it. Paprika is not paprikaš.
+  if (word.length >= MIN_BASE_LENGTH && !/(?:ka|[^t]o|[iu])$/.test(word)) {
+    stems.add(simplifySpelling(getEnglishPlural(word)));
   }
   return [...stems];
 }

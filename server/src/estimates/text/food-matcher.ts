@@ -34,6 +34,8 @@ const CANDIDATE_LIMIT = 60;
 const NO_HISTORY: ReadonlyMap<string, number> = new Map();
 const MIN_QUALITY = MATCH_QUALITY.prefixWithTypo;
 const MIN_NAME_COVERAGE = 0.3;
+export const MIN_CERTAIN_NAME_COVERAGE = 0.65;
+const OMITTED_ADJECTIVE_PENALTY = 20;
 /** Short words are one edit away from too many other foods. */
 const MIN_TYPO_WORD_LENGTH = 5;
 
@@ -47,18 +49,33 @@ function removeUnsafeTypos(query: Query): void {
   }
 }
 
-function isPlausible(match: RankedFood): boolean {
-  return (
-    match.isHeadMatched &&
-    !match.isContradicted &&
-    match.lowestQuality >= MIN_QUALITY &&
-    match.nameCoverage >= MIN_NAME_COVERAGE
-  );
-}
-
 function canOmit(word: QueryWord, query: Query): boolean {
   const isLastWord = query.findLast((candidate) => !candidate.isOptional) === word;
   return isModifier(word.text) || (hasAdjectiveForm(word.text) && !isLastWord);
+}
+
+function isPlausible(match: RankedFood, query: Query): boolean {
+  // "Voće" is not "Voćni jogurt", but "šnicla" can be "Bečka šnicla".
+  const isNamed =
+    match.nameCoverage >= MIN_CERTAIN_NAME_COVERAGE ||
+    (match.isNounMatched && match.nameCoverage >= MIN_NAME_COVERAGE) ||
+    match.isBrandMatched;
+  return (
+    isNamed &&
+    match.isHeadMatched &&
+    !match.isContradicted &&
+    match.lowestQuality >= MIN_QUALITY &&
+    [...match.missingWords, ...match.borrowedWords].every((word) => canOmit(word, query))
+  );
+}
+
+/** The adjective next to the noun says most, so "belo kukuruzno brašno" omits "belo". */
+function calculateSelectionScore(match: RankedFood, query: Query): number {
+  const omittedWords = [...match.missingWords, ...match.borrowedWords];
+  const omitsAdjective = omittedWords.some(
+    (word) => !isModifier(word.text) && query.indexOf(word) > 0,
+  );
+  return match.score - (omitsAdjective ? OMITTED_ADJECTIVE_PENALTY : 0);
 }
 
 function matchText(foodText: string, indexes: readonly MemoryIndex[]): MatchResult {
@@ -82,13 +99,12 @@ function matchText(foodText: string, indexes: readonly MemoryIndex[]): MatchResu
     }),
   );
 
-  const plausibleMatches = matches.filter(isPlausible);
-  const closestMatch = plausibleMatches.find((match) =>
-    match.missingWords.every((word) => canOmit(word, query)),
-  );
+  const plausibleMatches = matches
+    .filter((match) => isPlausible(match, query))
+    .sort((a, b) => calculateSelectionScore(b, query) - calculateSelectionScore(a, query));
   return {
     completeMatch: plausibleMatches.find((match) => match.missingWords.length === 0) ?? null,
-    closestMatch: closestMatch ?? null,
+    closestMatch: plausibleMatches[0] ?? null,
     rankedFoods: matches.map((match) => match.food),
   };
 }

@@ -6,7 +6,7 @@ import {
   PREPOSITIONS,
   type Token,
 } from '@tanjir/food-core';
-import type { FoodMatch, FoodMatcher } from './food-matcher.js';
+import { type FoodMatch, type FoodMatcher, MIN_CERTAIN_NAME_COVERAGE } from './food-matcher.js';
 import { isModifier } from './text-vocabulary.js';
 
 /** The words for one food. */
@@ -26,7 +26,9 @@ const ORIGIN_WORDS = createWordSet('od of');
 const MAX_PART_COUNT = 4;
 const MAX_NAME_WORD_COUNT = 3;
 const MAX_LIST_WORD_COUNT = 12;
-const MIN_LISTED_NAME_COVERAGE = 0.65;
+/** With one of these, two nouns are one food: "višnja torta", "sok mandarine". */
+const COMPOUND_WORD_PATTERN =
+  /^(?:sok|sos|pit|tort|namaz|sendvic|sladoled|sejk|smuti|smoothie|shake|cake|pie|sauce|juice|soup|sandwich)[aeiu]?$/;
 
 function isConnector(token: Token): boolean {
   return AND_WORDS.has(token.text) || PREPOSITIONS.has(token.text);
@@ -70,7 +72,7 @@ function splitListedFoods(words: Token[], matchFood: FoodMatcher): FoodPhrase[] 
   for (let length = Math.min(MAX_NAME_WORD_COUNT, words.length); length > 0; length--) {
     const nameWords = words.slice(0, length);
     const match = hasFoodWord(nameWords) ? matchFood(nameWords).completeMatch : null;
-    if (match === null || match.nameCoverage < MIN_LISTED_NAME_COVERAGE) continue;
+    if (match === null || match.nameCoverage < MIN_CERTAIN_NAME_COVERAGE) continue;
     if (match.lowestQuality < MATCH_QUALITY.inflected) continue;
     const rest = splitListedFoods(words.slice(length), matchFood);
     if (rest !== null) return [{ words: nameWords, match, isPartial: false }, ...rest];
@@ -82,7 +84,10 @@ function matchSinglePart(words: Token[], matchFood: FoodMatcher): FoodPhrase[] {
   const { completeMatch, closestMatch } = matchFood(words);
   const canBeList = completeMatch === null && words.length <= MAX_LIST_WORD_COUNT;
   const listedFoods = canBeList ? splitListedFoods(words, matchFood) : null;
-  if (listedFoods !== null) return listedFoods;
+  const isCompound =
+    listedFoods?.length === 2 &&
+    listedFoods.some((food) => food.words.some(({ text }) => COMPOUND_WORD_PATTERN.test(text)));
+  if (listedFoods !== null && !isCompound) return listedFoods;
   const significantWords = words.filter((token) => !isModifier(token.text));
   const match = closestMatch ?? matchFood(significantWords).closestMatch;
   const isPartial = closestMatch === null || closestMatch.missingWords.length > 0;
@@ -97,11 +102,11 @@ function matchLongestName(
   for (let partCount = Math.min(MAX_PART_COUNT, parts.length); partCount > 1; partCount--) {
     const words = trimConnectors(parts.slice(0, partCount).flat());
     const { completeMatch, closestMatch } = matchFood(words);
-    const lacksComplement = closestMatch?.missingWords.some((word) => word.isComplement) === true;
-    const match = completeMatch ?? (lacksComplement ? null : closestMatch);
-    const isConjunctionKept = words.some(isConnector) && match?.missingWords.length === 0;
+    const match = completeMatch ?? closestMatch;
     if (match === null || !keepsConjunction(words, match)) continue;
-    if (!isConjunctionKept && words.some((token) => AND_WORDS.has(token.text))) continue;
+    // "Jogurt sa medom" is two foods, although a packaged product has that name.
+    if (match.food.source !== 'custom' && match.food.barcode !== null && !match.isBrandMatched)
+      continue;
     return { phrase: { words, match, isPartial: match !== completeMatch }, partCount };
   }
   return null;
@@ -114,13 +119,13 @@ function startsNewFood(part: Token[], matchFood: FoodMatcher): boolean {
   return LOCATION_WORDS.has(connector) && matchFood(part.slice(1)).completeMatch !== null;
 }
 
-/** Adds words that no catalog name has. "Sok od X" is unknown unless the food is not made of another. */
+/** Adds words that no catalog name has. "Junetina od buta" is still beef, but "sok od X" is unknown. */
 function appendComment(phrase: FoodPhrase, part: Token[]): void {
   phrase.words.push(...part);
   if (!ORIGIN_WORDS.has(part[0]?.text ?? '') || !hasFoodWord(part)) return;
   phrase.isPartial = true;
   const nameRoles = phrase.match?.document.phrases[0]?.roles ?? [];
-  if (nameRoles.includes('complement')) phrase.match = null;
+  if (phrase.match?.food.isRecipe === true || nameRoles.includes('complement')) phrase.match = null;
 }
 
 /** Keeps "burek sa sirom" whole, and splits "hleb sa kajmakom" when no food has that name. */

@@ -1,6 +1,7 @@
 import {
   type AmountReading,
   createWordSet,
+  hasMultiplicationSign,
   isFunctionWord,
   MATCH_QUALITY,
   NEGATIONS,
@@ -87,6 +88,7 @@ function addAmount(mention: Mention, amount: ParsedAmount, tokens: Token[]): voi
     mention.amount = amount;
   } else if (!isMetric(previous) && (isMetric(amount) || previous.unit === null)) {
     const isPerItem =
+      hasMultiplicationSign(mention.amountTokens) ||
       amount.unit === 'milliliter' ||
       !isMetric(amount) ||
       [...mention.words.slice(-1), ...tokens].some((token) => PER_ITEM_WORDS.has(token.text));

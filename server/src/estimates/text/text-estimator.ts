@@ -15,7 +15,7 @@ import {
   type ParsedAmount,
   roundTo,
 } from '@tanjir/food-core';
-import { createFoodMatcher, type FoodMatcher } from './food-matcher.js';
+import { createFoodMatcher, type FoodMatcher, MIN_CERTAIN_NAME_COVERAGE } from './food-matcher.js';
 import { type FoodPhrase, splitFoodPhrases } from './food-phrases.js';
 import { findMentions, type Mention } from './mentions.js';
 import { splitSegments } from './segments.js';
@@ -43,7 +43,7 @@ interface EstimateContext {
 }
 
 const ALTERNATIVE_COUNT = 4;
-const MIN_CERTAIN_NAME_COVERAGE = 0.65;
+
 const UNKNOWN_FOOD = { portions: [] };
 
 function convertItemAmount(amount: ParsedAmount, food: Food | null): ConvertedAmount {

@@ -40,10 +40,10 @@ const BRAND_WORDS = createWordSet(`
 `);
 
 const PREPARATION_PATTERN =
-  /^(?:s|is|za|pro|o|tvrdo|meko)?(?:kuvan|kuhan|baren|pecen|przen|dinstan|pirjan|grilovan|tostiran|rostilj|rern|pecnic|obran|nemasn)[a-z]{0,2}$|^(?:boiled|cooked|baked|roasted|fried|grilled|steamed|toasted|lean|light|finely)$/;
+  /^(?:s|is|za|pro|o|tvrdo|meko)?(?:kuvan|kuhan|baren|pecen|przen|dinstan|pirjan|grilovan|tostiran|rostilj|zar|rern|pecnic|obran|nemasn)[a-z]{0,2}$|^(?:boiled|cooked|baked|roasted|fried|grilled|steamed|toasted|lean|light|finely)$/;
 /** Endings of descriptive adjectives. Possessives (sojino, zmajevo) name another food and are absent. */
 const ADJECTIVE_PATTERN =
-  /^[a-z]{2,}(?:[^aeiou]n|an|en|[sc]k|ast|at|ut)(?:og|om|oj|ih|im|[aeiou])$/;
+  /^(?:bel|bijel|crn|zut|[a-z]{2,}(?:[^aeiou]n|an|en|[sc]k|ast|at|ut))(?:og|om|oj|ih|im|[aeiou])$/;
 
 /** True for a word that cannot be a food on its own: "kuvano", "sitno", "imlek". */
 export function isModifier(word: string): boolean {
