@@ -22,7 +22,7 @@ interface Rescan {
 const RESCANS: Rescan[] = [
   // Widening separates condensed type, and keeps a column of single digits from reading as a line.
   { horizontalScale: 1.5, detectionSide: 1152, shouldEnhanceContrast: false },
-  { horizontalScale: 1, detectionSide: 1280, shouldEnhanceContrast: true },
+  { horizontalScale: 0.9, detectionSide: 896, shouldEnhanceContrast: true },
 ];
 
 export interface LabelReader {
@@ -62,7 +62,7 @@ export async function createLabelReader(): Promise<LabelReader> {
         shouldDetectOrientation: true,
         signal,
       });
-      const scans = [boxes];
+      const scans = [boxes, await scanner.rereadNumbers(raster, boxes)];
       let reading = parseLabel(scans);
       for (const rescan of boxes.length < MIN_BOX_COUNT ? [] : RESCANS) {
         if (isCertain(reading)) break;

@@ -10,6 +10,9 @@ const MAX_BOX_COUNT = 300;
 const ASPECT_RATIO = { min: 0.5, max: 100 };
 const ORIENTATION_SAMPLE = { boxCount: 4, maxAspectRatio: 8 };
 
+const NUMBER_CELL = /^(?=.*\d)[^%k]{1,8}$/i;
+const REREAD_HORIZONTAL_SCALE = 1.6;
+
 export interface ScanOptions {
   /** Long side of the detector's input, in pixels. */
   detectionSide: number;
@@ -20,16 +23,18 @@ export interface ScanOptions {
 
 export interface TextScanner {
   scanText(raster: Raster, options: ScanOptions): Promise<TextBox[]>;
+  /** Reads the short boxes with digits again, widened, as a second opinion on each number. */
+  rereadNumbers(raster: Raster, boxes: TextBox[]): Promise<TextBox[]>;
   close(): Promise<void>;
 }
 
-export function cropLine(raster: Raster, box: OrientedBox): Raster {
+export function cropLine(raster: Raster, box: OrientedBox, horizontalScale = 1): Raster {
   const aspectRatio = Math.min(
     ASPECT_RATIO.max,
     Math.max(ASPECT_RATIO.min, box.width / box.height),
   );
   return cropBox(raster, box, {
-    width: Math.round(aspectRatio * LINE_HEIGHT),
+    width: Math.round(aspectRatio * horizontalScale * LINE_HEIGHT),
     height: LINE_HEIGHT,
   });
 }
@@ -68,6 +73,14 @@ export async function createTextScanner(): Promise<TextScanner> {
       for (const box of shouldFlip ? boxes.map(flipBox) : boxes) {
         signal?.throwIfAborted();
         textBoxes.push({ ...box, ...(await recognizer.recognizeText(cropLine(raster, box))) });
+      }
+      return textBoxes;
+    },
+    async rereadNumbers(raster, boxes) {
+      const textBoxes: TextBox[] = [];
+      for (const box of boxes) {
+        const crop = NUMBER_CELL.test(box.text) && cropLine(raster, box, REREAD_HORIZONTAL_SCALE);
+        textBoxes.push(crop ? { ...box, ...(await recognizer.recognizeText(crop)) } : box);
       }
       return textBoxes;
     },

@@ -31,8 +31,10 @@ export interface Evidence {
   basis: LabelBasis | null;
 }
 
-/** Cost of taking a final digit for the unit: "g" is read as 9 or 0, "г" as 1 or 7. */
-const UNIT_DIGIT_COSTS: Record<string, number> = { 9: 0.2, 1: 0.5, 0: 0.8, 7: 1.2 };
+/** Cost of taking a final digit for the unit: "g" is read as 9 or 0, "г" as 1, 7 or (in italics) 2. */
+const UNIT_DIGIT_COSTS: Record<string, number> = { 9: 0.2, 1: 0.5, 0: 0.8, 7: 1.2, 2: 1.5 };
+/** When this many cells with no unit end in the same digit, that digit is the unit. */
+const MIN_SHARED_DIGIT_COUNT = 4;
 const COSTS = {
   rareUnitDigit: 2.2,
   missingUnit: 0.7,
@@ -40,12 +42,15 @@ const COSTS = {
   lostSeparator: 1.2,
   ruleAsDigit: 2.5,
   belowSubRow: 1.5,
+  perConfidenceLoss: 5,
   unpairedKcal: 0.4,
   untaggedKcal: 1.5,
-  convertedKilojoules: 0.5,
+  kcalAsKilojoules: 2.5,
+  converted: 0.5,
   /** The printed kcal value is preferred to the converted one, which can differ by 2%. */
-  convertedBesideKcal: 2.2,
+  convertedBesideKcal: 3.6,
 };
+const HIGH_CONFIDENCE = 0.9;
 /** Labels derive kJ and kcal separately from the macros, so their ratio is not exact. */
 const ENERGY_RATIO_TOLERANCE = 0.03;
 
@@ -67,22 +72,36 @@ function addCost(candidates: Candidate[], extraCost: number): Candidate[] {
   return candidates.map(({ value, cost }) => ({ value, cost: cost + extraCost }));
 }
 
-function readGrams({ digits, unit }: Quantity): Candidate[] {
+function readGrams({ digits, unit }: Quantity, cells: Cell[]): Candidate[] {
   if (unit === 'g') return readDigits(digits);
   if (unit !== 'none') return [];
+  const similarCells = cells.filter(
+    ({ quantity }) => quantity.unit === 'none' && quantity.digits.at(-1) === digits.at(-1),
+  );
+  const hasUnitDigit = /[1-9]$/.test(digits) && similarCells.length >= MIN_SHARED_DIGIT_COUNT;
   const literalCost =
-    COSTS.missingUnit + (/\.\d\d/.test(digits) ? COSTS.secondDecimalWithoutUnit : 0);
-  const unitDigitCost = UNIT_DIGIT_COSTS[digits.slice(-1)] ?? COSTS.rareUnitDigit;
+    (hasUnitDigit ? COSTS.rareUnitDigit : 0) +
+    COSTS.missingUnit +
+    (/\.\d\d/.test(digits) ? COSTS.secondDecimalWithoutUnit : 0);
+  const unitDigitCost = hasUnitDigit
+    ? 0
+    : (UNIT_DIGIT_COSTS[digits.slice(-1)] ?? COSTS.rareUnitDigit);
   return [
     ...addCost(readDigits(digits), literalCost),
     ...(/\d\d$/.test(digits) ? addCost(readDigits(digits.slice(0, -1)), unitDigitCost) : []),
   ];
 }
 
+function getRecognitionCost({ confidence }: Quantity): number {
+  return COSTS.perConfidenceLoss * Math.max(0, HIGH_CONFIDENCE - confidence);
+}
+
 function readRow(cells: Cell[], kind: RowKind): Candidate[] {
   return cells
     .filter((cell) => cell.kind === kind)
-    .flatMap(({ quantity, cost }) => addCost(readGrams(quantity), cost))
+    .flatMap(({ quantity, cost }) =>
+      addCost(readGrams(quantity, cells), cost + getRecognitionCost(quantity)),
+    )
     .filter(({ value }) => value <= BOUNDS.macroPer100.max);
 }
 
@@ -110,27 +129,24 @@ function isEnergyPair(kilojoules: number, kcal: number): boolean {
 
 function readEnergy(cells: Cell[]): Candidate[] {
   const energyCells = cells.filter(({ kind }) => kind === 'energy');
-  const hasKcal = energyCells.some(({ quantity }) => quantity.unit === 'kcal');
   const candidates = energyCells.flatMap(({ quantity, cost }) => {
     const value = Number(quantity.digits);
-    const isPaired = energyCells.some(
+    const partner = energyCells.find(
       (other) =>
         other.quantity.unit !== 'kcal' && isEnergyPair(readKilojoules(other.quantity), value),
     );
-    const unpairedCost = quantity.unit === 'kcal' ? COSTS.unpairedKcal : COSTS.untaggedKcal;
-    const readings = [
-      { value, cost: isPaired ? 0 : unpairedCost + (quantity.unit === 'kJ' ? 1 : 0) },
-    ];
-    if (quantity.unit !== 'kcal') {
-      readings.push({
+    // In "2055 kJ/491 kcal" only one of the two numbers may stand above the column.
+    if (partner) return [{ value, cost: Math.min(cost, partner.cost) }];
+    if (quantity.unit === 'kcal') return [{ value, cost: cost + COSTS.unpairedKcal }];
+    const convertedCost = energyCells.length > 1 ? COSTS.convertedBesideKcal : COSTS.converted;
+    const isKilojoules = quantity.unit === 'kJ';
+    return [
+      { value, cost: cost + (isKilojoules ? COSTS.kcalAsKilojoules : COSTS.untaggedKcal) },
+      {
         value: convertKilojoulesToKcal(readKilojoules(quantity)),
-        cost:
-          (hasKcal ? COSTS.convertedBesideKcal : COSTS.convertedKilojoules) +
-          (quantity.unit === 'kJ' ? 0 : COSTS.missingUnit) +
-          (energyCells.length > 1 ? 1 : 0),
-      });
-    }
-    return addCost(readings, cost);
+        cost: cost + convertedCost + (isKilojoules ? 0 : COSTS.missingUnit),
+      },
+    ];
   });
   return candidates.filter(({ value }) => value <= BOUNDS.kcalPer100.max);
 }

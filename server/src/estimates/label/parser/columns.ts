@@ -5,10 +5,10 @@ import { alignRows, findRows } from './row-alignment.js';
 
 const MIN_CELL_COUNT = 2;
 const MIN_ROW_DISTANCE = 0.35;
+/** Keeps a stray number from taking over the rest of a column. */
+const MAX_GROUP_SIZE_BONUS = 3;
 /** A column with fewer aligned rows than this share of the best one is stray text. */
 const MIN_ALIGNMENT_SHARE = 0.35;
-/** A heading farther to the side than this, in line heights, describes the whole table. */
-const MAX_HEADING_GAP = 1.5;
 /** Weight of an unnamed cell, so that a table in an unknown language still has a best column. */
 const CELL_SCORE = 0.3;
 
@@ -36,10 +36,14 @@ function groupCells(cells: Quantity[]): Quantity[][] {
     const getDistance = (group: Quantity[]): number => {
       if (group.some(({ y }) => cell.y - y < MIN_ROW_DISTANCE)) return Infinity;
       const neighbours = group.slice(-2).filter((above) => getHorizontalGap(above, cell) < 0);
-      return Math.min(
-        ...neighbours.map(
-          (above) => Math.abs(getMiddle(above) - getMiddle(cell)) + (cell.y - above.y) / 2,
-        ),
+      const sizeBonus = Math.min(group.length, MAX_GROUP_SIZE_BONUS);
+      return (
+        -sizeBonus +
+        Math.min(
+          ...neighbours.map(
+            (above) => Math.abs(getMiddle(above) - getMiddle(cell)) + (cell.y - above.y) / 2,
+          ),
+        )
       );
     };
     const group = findMinimum(groups, getDistance);
@@ -66,7 +70,7 @@ function scoreColumns(lines: Line[]): ScoredColumn[] {
   });
 }
 
-/** Returns the column under a "100 g" or "100 ml" heading, or else the leftmost one. */
+/** Returns the column nearest to a "100 g" or "100 ml" heading, or else the leftmost one. */
 export function findPer100Column(lines: Line[]): Column | null {
   const scoredColumns = scoreColumns(lines);
   const bestScore = Math.max(...scoredColumns.map(({ score }) => score));
@@ -82,5 +86,5 @@ export function findPer100Column(lines: Line[]): Column | null {
     const gap = heading ? Math.max(0, getHorizontalGap(heading, topCell)) : Infinity;
     return { cells, basis: heading ? readBasis(heading) : null, gap };
   });
-  return findMinimum(headedColumns, ({ gap }) => Math.min(gap, MAX_HEADING_GAP)) ?? null;
+  return findMinimum(headedColumns, ({ gap }) => gap) ?? null;
 }

@@ -10,10 +10,12 @@ export interface Span {
 }
 
 export type Keyword = KeywordMatch & Span;
-export type Quantity = QuantityMatch & Span;
+export type Quantity = QuantityMatch & Span & { confidence: number };
 
 export interface Line extends Span {
   text: string;
+  /** `y` at the right end, from which the row continues to its values. */
+  endY: number;
   keywords: Keyword[];
   quantities: Quantity[];
 }
@@ -59,22 +61,30 @@ export function createLines(boxes: readonly TextBox[]): Line[] {
   const getSlope = fitSlope(levelBoxes);
   const pageMiddle = calculateMedian(levelBoxes.map(({ x }) => x));
   const lines = levelBoxes.map(({ text, ...box }) => {
-    const y = (box.y - (box.x - pageMiddle) * getSlope(box.y)) / lineHeight;
-    const getX = (index: number): number =>
-      (box.x + (index / text.length - 0.5) * box.width) / lineHeight;
-    const locate = <Match extends { start: number; end: number }>(match: Match): Match & Span => ({
-      ...match,
-      left: getX(match.start),
-      right: getX(match.end),
-      y,
-    });
+    const locateRange = (start: number, end: number): Span => {
+      const [left, right] = [start / text.length - 0.5, end / text.length - 0.5];
+      const position = (left + right) / 2;
+      const x = box.x + position * box.width;
+      const y = box.y + position * box.width * Math.tan(box.angle) + 4 * position ** 2 * box.sag;
+      return {
+        left: (box.x + left * box.width) / lineHeight,
+        right: (box.x + right * box.width) / lineHeight,
+        y: (y - (x - pageMiddle) * getSlope(box.y)) / lineHeight,
+      };
+    };
     return {
       text,
-      left: getX(0),
-      right: getX(text.length),
-      y,
-      keywords: findKeywords(text).map(locate),
-      quantities: findQuantities(text).map(locate),
+      ...locateRange(0, text.length),
+      endY: locateRange(text.length, text.length).y,
+      keywords: findKeywords(text).map((match) => ({
+        ...match,
+        ...locateRange(match.start, match.end),
+      })),
+      quantities: findQuantities(text).map((match) => ({
+        ...match,
+        ...locateRange(match.start, match.end),
+        confidence: box.confidence,
+      })),
     };
   });
   return lines.sort((first, second) => first.y - second.y);

@@ -21,7 +21,7 @@ const UNIT_PATTERNS: [Unit, RegExp][] = [
   ['g', /^ {0,2}(gr?|[qrг])(?![a-z]{2})|^g/i],
 ];
 const UNIT_PREFIX = /(?<![\d/] ?)\b(kcal|kj)[ :)]*$/i;
-const NUMBER = /\d+(?: ?[.,] ?\d{1,3}(?!\d|[.,]\d))?/g;
+const NUMBER = /\d+(?: ?[.,] ?\d{1,3}(?!\d))?/g;
 const ZERO_WORD = /\b(traces?|tragovi|u ?tragovima|spuren|nil)\b/gi;
 
 /** Replaces letters that stand where only a digit can. The length of `text` does not change. */
@@ -31,7 +31,10 @@ function repairDigits(text: string): string {
     .replace(/(?<=1)[o0]{2}(?= ?[gmr])|(?<=\b)[tl][o0]{2}(?= ?[gm])/gi, (digits) =>
       '100'.slice(-digits.length),
     )
-    .replace(/(?<![a-z])[oq](?=[.,]\d| ?g(?![a-z]{2}))|(?<=\d[.,]?)o(?= ?[\dg.,]|$)/gi, '0')
+    .replace(
+      /(?<![a-z])[oq](?=[.,]\d| ?g(?![a-z]{2})| ?r(?:$|[;,.]))|(?<=\d[.,]?)o(?= ?[\dg.,]|$)/gi,
+      '0',
+    )
     .replace(/(?<![A-Za-z\d])[lI](?=[.,]\d|g\b)|(?<=\d[.,])[lI]/g, '1');
 }
 

@@ -1,5 +1,5 @@
 import type { Line, Quantity } from './page.js';
-import { canBeGrams } from './quantities.js';
+import { canBeEnergy, canBeGrams } from './quantities.js';
 import type { RowKind } from './vocabulary.js';
 
 /** A name in many languages takes up to this many lines. */
@@ -29,7 +29,9 @@ export function findRows(lines: Line[], column: Quantity[]): Row[] {
     ({ left, text }) => left < columnLeft - 1 && /\p{L}{2}/u.test(text),
   );
   const rows: Row[] = [];
-  for (const { keywords, quantities, text, y } of nameLines) {
+  for (const { keywords, quantities, text, endY: y } of nameLines.sort(
+    (first, second) => first.endY - second.endY,
+  )) {
     const kind = keywords[0]?.kind;
     const lastRow = rows.at(-1);
     const isNearLastRow = lastRow && y - lastRow.bottom < 1.5 && y - lastRow.top < MAX_ROW_HEIGHT;
@@ -43,8 +45,8 @@ export function findRows(lines: Line[], column: Quantity[]): Row[] {
 function calculateMatchCost(row: Row, cell: Quantity, offset: number): number {
   const isCompatible =
     row.kind === 'energy'
-      ? cell.unit === 'none'
-      : canBeGrams(cell) || row.kind === 'other' || row.kind === 'salt';
+      ? canBeEnergy(cell)
+      : canBeGrams(cell) || (cell.unit === 'micro' && ['other', 'salt'].includes(row.kind));
   if (!isCompatible) return Infinity;
   const y = cell.y - offset;
   const distance = Math.max(0, row.top - y, y - row.bottom);

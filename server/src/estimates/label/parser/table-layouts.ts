@@ -1,6 +1,6 @@
 import type { Cell, Layout } from './candidates.js';
 import { findPer100Column, type Column } from './columns.js';
-import { getHorizontalGap, type Line, type Quantity } from './page.js';
+import { findMinimum, getHorizontalGap, type Line, type Quantity } from './page.js';
 import { canBeEnergy, readBasis } from './quantities.js';
 import { alignRows, findRows, type Alignment } from './row-alignment.js';
 import type { RowKind } from './vocabulary.js';
@@ -17,7 +17,15 @@ const ROW_ABOVE: Partial<Record<RowKind, RowKind>> = {
   sugars: 'carbs',
   salt: 'protein',
 };
-const COSTS = { perOffsetLine: 1, repeatedRow: 1.5, unnamedRow: 1.2, energyPerLine: 0.5 };
+const COSTS = {
+  perOffsetLine: 1,
+  repeatedRow: 1.5,
+  unnamedRow: 1.2,
+  rowOrder: 0.5,
+  energyPerLine: 1.2,
+};
+/** An alignment that costs this much more than the best one must be confirmed by the energy. */
+const MAX_PLAUSIBLE_COST = 1;
 /** Energy stands at most this many line heights above the first macro. */
 const MAX_ENERGY_DISTANCE = 6;
 
@@ -64,17 +72,27 @@ function createLayout(lines: Line[], column: Column, macroCells: Cell[]): Omit<L
 
 function findNamedLayouts(lines: Line[], column: Column): Layout[] {
   const rows = findRows(lines, column.cells);
+  // The energy row fixes the offset, which evenly spaced rows alone leave ambiguous.
+  const energyCells = lines
+    .flatMap(({ quantities }) => quantities)
+    .filter(({ unit }) => unit === 'kcal' || unit === 'kJ')
+    .filter((energy) => column.cells.some((cell) => getHorizontalGap(cell, energy) < 0));
+  const cells = [...energyCells, ...column.cells].sort((first, second) => first.y - second.y);
   const layouts = OFFSETS.map((offset) => {
-    const alignment = alignRows(rows, column.cells, offset);
+    const alignment = alignRows(rows, cells, offset);
     const cost = alignment.cost + COSTS.perOffsetLine * Math.abs(offset);
     return { ...createLayout(lines, column, nameCells(column, alignment)), cost };
   });
   const leastCost = Math.min(...layouts.map(({ cost }) => cost));
-  return layouts.map((layout) => ({ ...layout, cost: layout.cost - leastCost }));
+  return layouts.map((layout) => ({
+    ...layout,
+    cost: layout.cost - leastCost,
+    needsEnergyCheck: layout.cost - leastCost > MAX_PLAUSIBLE_COST,
+  }));
 }
 
 /** Ignores the names, and counts rows from the energy value. */
-function findOrderedLayouts(lines: Line[], column: Column): Layout[] {
+function findOrderedLayouts(lines: Line[], column: Column, namedCells: Cell[]): Layout[] {
   const energy = lines
     .flatMap(({ quantities }) => quantities)
     .find(({ unit, y }) => unit === 'kcal' && y > (column.cells[0]?.y ?? 0) - MAX_ENERGY_DISTANCE);
@@ -82,14 +100,18 @@ function findOrderedLayouts(lines: Line[], column: Column): Layout[] {
   return ROW_ORDERS.filter(({ length }) => length <= quantities.length).map((order) => {
     const cells = quantities.flatMap((quantity, index) => {
       const kind = order[index];
-      return kind ? [{ kind, quantity, cost: COSTS.unnamedRow }] : [];
+      const isNamed = namedCells.some((cell) => cell.kind === kind && cell.quantity === quantity);
+      return kind ? [{ kind, quantity, cost: isNamed ? 0 : COSTS.unnamedRow }] : [];
     });
-    return { ...createLayout(lines, column, cells), cost: 0, needsEnergyCheck: true };
+    return { ...createLayout(lines, column, cells), cost: COSTS.rowOrder, needsEnergyCheck: true };
   });
 }
 
 /** Layouts of a table with names on the left and one column for each amount. */
 export function findTableLayouts(lines: Line[]): Layout[] {
   const column = findPer100Column(lines);
-  return column ? [...findNamedLayouts(lines, column), ...findOrderedLayouts(lines, column)] : [];
+  if (!column) return [];
+  const namedLayouts = findNamedLayouts(lines, column);
+  const namedCells = findMinimum(namedLayouts, ({ cost }) => cost)?.cells ?? [];
+  return [...namedLayouts, ...findOrderedLayouts(lines, column, namedCells)];
 }

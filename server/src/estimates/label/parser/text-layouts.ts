@@ -1,10 +1,18 @@
 import type { LabelBasis } from '../label-reading.js';
 import type { Cell, Layout } from './candidates.js';
-import { findMinimum, getHorizontalGap, getMiddle, type Line, type Quantity } from './page.js';
+import {
+  findMinimum,
+  getHorizontalGap,
+  getMiddle,
+  type Keyword,
+  type Line,
+  type Quantity,
+} from './page.js';
 import { canBeEnergy, canBeGrams, readBasis } from './quantities.js';
 import type { RowKind } from './vocabulary.js';
 
 const SAME_ROW_DISTANCE = 0.4;
+const MAX_ADJACENT_AMOUNT_COUNT = 1;
 /** In a horizontal table a value stands at most this many line heights below its name. */
 const MAX_VALUE_DISTANCE = 5;
 /** Above the cost of a complete vertical table, which knows its per-100 column. */
@@ -25,12 +33,27 @@ function sortInReadingOrder(lines: Line[]): Line[] {
   return rows.flatMap((row) => row.sort((first, second) => first.left - second.left));
 }
 
+/** Two amounts in a row belong to two columns, of which the first may be a portion. */
+function countAdjacentAmounts(tokens: (Keyword | Quantity)[]): number {
+  const isAmount = (token?: Keyword | Quantity): boolean =>
+    !!token && 'unit' in token && canBeGrams(token);
+  return tokens.filter(
+    (token, index) =>
+      'kind' in token &&
+      token.kind !== 'energy' &&
+      isAmount(tokens[index + 1]) &&
+      isAmount(tokens[index + 2]),
+  ).length;
+}
+
 /** Reads "Masti 12 g, od kojih zasićene 4 g, ...": each value follows its name. */
 export function findRunningTextLayout(lines: Line[]): Layout {
   const tokens = sortInReadingOrder(lines).flatMap(({ keywords, quantities }) =>
     [...keywords, ...quantities].sort((first, second) => first.start - second.start),
   );
   const cells: Cell[] = [];
+  if (countAdjacentAmounts(tokens) > MAX_ADJACENT_AMOUNT_COUNT)
+    return { cells, basis: null, cost: COSTS.runningText };
   let kind: RowKind | null = null;
   for (const token of tokens) {
     if ('kind' in token) {
