@@ -7,6 +7,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['src', 'dev', 'packages', 'catalog', 'modules'],
   setupFiles: ['react-native-gesture-handler/jestSetup', './dev/testing/mockNativeModules.js'],
+  setupFilesAfterEnv: ['./dev/testing/configureTestingLibrary.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/packages/food-core/dist'],
   // These packages ship ES modules only.

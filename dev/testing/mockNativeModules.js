@@ -11,3 +11,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// expo-sqlite loads its native module on import; the tests pass in databases of their own.
+jest.mock('expo-sqlite', () => ({}));

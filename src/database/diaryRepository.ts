@@ -1,8 +1,8 @@
-import type { InputMethod, Nutrition } from '@tanjir/food-core';
+import type { Nutrition } from '@tanjir/food-core';
 import { and, asc, between, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { pickFoodItem } from '@/domain/foodItem';
 import type { LocalDate } from '@/domain/localDate';
-import type { DayTotals, DiaryLocation, FoodItem, LogEntry } from '@/domain/records';
+import type { DayTotals, LogEntry, NewEntries } from '@/domain/records';
 import {
   selectRecords,
   writeRecords,
@@ -11,12 +11,6 @@ import {
 } from './recordStore';
 import { records } from './schema';
 import { updateBestStreak } from './streakRepository';
-
-export interface NewEntries extends DiaryLocation {
-  items: readonly FoodItem[];
-  inputMethod: InputMethod;
-  estimateId?: string;
-}
 
 export interface DiaryRepository {
   getEntries: (date: LocalDate) => Promise<LogEntry[]>;
@@ -79,10 +73,10 @@ export function createDiaryRepository(context: RepositoryContext): DiaryReposito
           .orderBy(records.date),
       ),
 
-    async addEntries({ items, date, slot, inputMethod, estimateId }, relatedWrites = []) {
+    async addEntries({ items, date, slot }, relatedWrites = []) {
       const now = context.getCurrentTime().getTime();
       const writes = items.map((item, index): RecordWrite => {
-        const origin = { inputMethod, estimateId: estimateId ?? null };
+        const origin = { inputMethod: item.inputMethod, estimateId: item.estimateId ?? null };
         // The index keeps the items in order, since entries are sorted by createdAt.
         const entryCreatedAt = new Date(now + index).toISOString();
         const data = { ...pickFoodItem(item), date, slot, ...origin, createdAt: entryCreatedAt };

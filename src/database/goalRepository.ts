@@ -1,5 +1,5 @@
 import { desc, sql } from 'drizzle-orm';
-import type { Profile, Target } from '@/domain/records';
+import type { Body, Target } from '@/domain/records';
 import {
   deriveRecordId,
   saveRecords,
@@ -8,11 +8,6 @@ import {
   type RepositoryContext,
 } from './recordStore';
 import { records } from './schema';
-
-export interface Body {
-  profile: Profile;
-  weightKg: number;
-}
 
 export interface GoalRepository {
   /** Returns every target, sorted by `validFrom`. */

@@ -28,6 +28,15 @@ export interface DiaryLocation {
   slot: Slot;
 }
 
+export interface LoggedItem extends FoodItem {
+  inputMethod: InputMethod;
+  estimateId?: string | null;
+}
+
+export interface NewEntries extends DiaryLocation {
+  items: readonly LoggedItem[];
+}
+
 export interface LogEntryData extends FoodItem, DiaryLocation {
   inputMethod: InputMethod;
   estimateId: string | null;
@@ -40,6 +49,12 @@ export interface Profile {
   heightCm: number;
   goal: Goal;
   activity: ActivityLevel;
+}
+
+/** What a target is calculated from. */
+export interface Body {
+  profile: Profile;
+  weightKg: number;
 }
 
 export interface Target extends Nutrition {

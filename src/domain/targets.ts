@@ -21,9 +21,9 @@ const GOAL_OFFSET_KCAL: Record<Goal, number> = { lose: -500, keep: 0, gain: 300 
 const PROTEIN_GRAMS_PER_KG = 1.8;
 const FAT_SHARE_OF_KCAL = 0.25;
 
-export function suggestMacros(kcal: number, weightKg: number): Nutrition {
-  const proteinG = Math.round(weightKg * PROTEIN_GRAMS_PER_KG);
-  const fatKcal = kcal * FAT_SHARE_OF_KCAL;
+/** Carbohydrate takes the energy that protein and fat leave. */
+function fillTarget(kcal: number, proteinG: number, fatShare: number): Nutrition {
+  const fatKcal = kcal * fatShare;
   const carbsKcal = Math.max(0, kcal - proteinG * KCAL_PER_GRAM.protein - fatKcal);
   return {
     kcal,
@@ -33,13 +33,19 @@ export function suggestMacros(kcal: number, weightKg: number): Nutrition {
   };
 }
 
+/** Changes the energy of `target`, keeping its protein and its share of fat. */
+export function scaleTarget(target: Nutrition, kcal: number): Nutrition {
+  return fillTarget(kcal, target.proteinG, (target.fatG * KCAL_PER_GRAM.fat) / target.kcal);
+}
+
 /** Applies the Mifflin-St Jeor equation, then the activity factor and the goal's offset. */
 export function suggestTarget(profile: Profile, weightKg: number, currentYear: number): Nutrition {
   const age = currentYear - profile.birthYear;
   const basalKcal =
     10 * weightKg + 6.25 * profile.heightCm - 5 * age + SEX_OFFSET_KCAL[profile.sex];
   const kcal = basalKcal * ACTIVITY_FACTOR[profile.activity] + GOAL_OFFSET_KCAL[profile.goal];
-  return suggestMacros(clampToRange(Math.round(kcal), BOUNDS.targetKcal), weightKg);
+  const proteinG = Math.round(weightKg * PROTEIN_GRAMS_PER_KG);
+  return fillTarget(clampToRange(Math.round(kcal), BOUNDS.targetKcal), proteinG, FAT_SHARE_OF_KCAL);
 }
 
 /**

@@ -1,7 +1,8 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { useSettingsStore } from '@/store/settingsStore';
+import { layout } from './layout';
 import { darkTheme, lightTheme } from './tokens';
 import { ThemeContext } from './useTheme';
 
@@ -15,5 +16,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
 
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return (
+    <ThemeContext value={theme}>
+      <View style={[layout.fill, { backgroundColor: theme.colors.background }]}>{children}</View>
+    </ThemeContext>
+  );
 }

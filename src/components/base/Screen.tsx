@@ -10,13 +10,11 @@ import { Page, type PageProps } from './Page';
 
 interface ScreenProps extends PageProps {
   title: string;
-  /** Replaces going back in the navigation stack. */
-  onBack?: () => void;
   headerAction?: ReactNode;
 }
 
 /** A full screen with a back button and a title. */
-export function Screen({ title, onBack, headerAction, ...pageProps }: ScreenProps): ReactElement {
+export function Screen({ title, headerAction, ...pageProps }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -28,7 +26,7 @@ export function Screen({ title, onBack, headerAction, ...pageProps }: ScreenProp
           icon="chevron-back"
           color="text"
           label={t('common.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
         <AppText role="heading" variant="heading" numberOfLines={2} style={layout.grow}>
           {title}

@@ -7,6 +7,7 @@ import { createThemedStyles, layout, RADII, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, type PageProps } from './Page';
+import { LightStatusBar } from './StatusBar';
 
 interface SheetProps extends PageProps {
   /** Text, or a control such as the slot switcher. */
@@ -17,7 +18,7 @@ interface SheetProps extends PageProps {
   onClose?: () => void;
 }
 
-/** The frame of a route that is registered with `SHEET_OPTIONS`. */
+/** The frame of a route in the navigator's sheet group. */
 export function Sheet({ title, hasBackButton, onClose, ...pageProps }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -27,6 +28,7 @@ export function Sheet({ title, hasBackButton, onClose, ...pageProps }: SheetProp
 
   return (
     <View aria-modal style={[styles.sheet, { marginTop: top + SPACING.sm }]}>
+      <LightStatusBar />
       <View style={styles.handle} />
       <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
         {hasBackButton && (

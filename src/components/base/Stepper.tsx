@@ -1,7 +1,7 @@
-import { parseDecimal } from '@tanjir/food-core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { parseNumberInput } from '@/domain/numberInput';
 import { useFormatter } from '@/hooks/useFormatter';
 import { playHaptic } from '@/services/device/haptics';
 import { createThemedStyles, layout, RADII, SPACING, TEXT_VARIANTS } from '@/theme';
@@ -28,7 +28,7 @@ export function Stepper(props: StepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatInput } = useFormatter();
-  const value = parseDecimal(text) ?? 0;
+  const value = parseNumberInput(text) ?? 0;
 
   function changeValue(nextValue: number): void {
     playHaptic('selection');

@@ -23,3 +23,4 @@ export * from './TabScreen';
 export * from './TextField';
 export * from './ToastHost';
 export * from './Touchable';
+export * from './StatusBar';

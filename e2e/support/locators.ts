@@ -1,0 +1,19 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(scope: Page | Locator, name: string) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+/** A meal section of Today, such as "Ručak". */
+export function getMealSection(page: Page, slotName: string) {
+  return page.getByRole('group', { name: slotName, exact: true });
+}
+
+/** The kcal ring; its label reads "Uneto 0 od 2.200 kcal, ...". */
+export function getEnergySummary(page: Page) {
+  return page.getByLabel(/^Uneto .* kcal/);
+}

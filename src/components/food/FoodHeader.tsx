@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { layout } from '@/theme';
+import { AppText, IllustrationTile } from '../base';
+
+interface FoodHeaderProps {
+  illustration: string;
+  name: string;
+  description?: string;
+}
+
+/** The large heading of a sheet about one food. The children stand at its end. */
+export function FoodHeader({
+  illustration,
+  name,
+  description,
+  children,
+}: PropsWithChildren<FoodHeaderProps>): ReactElement {
+  return (
+    <View style={layout.row}>
+      <IllustrationTile name={illustration} size={68} />
+      <View style={layout.grow}>
+        <AppText role="heading" variant="heading">
+          {name}
+        </AppText>
+        {description && (
+          <AppText variant="secondary" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Food } from '@tanjir/food-core';
+import { useLocalQuery } from './useLocalData';
+
+/** Returns the user's custom foods and cached products. */
+export function useOwnFoods(): Food[] | undefined {
+  return useLocalQuery(['ownFoods'], ({ foods }) => foods.getOwnFoods());
+}
+
+export function useFoods(ids: string[]): Food[] | undefined {
+  return useLocalQuery(['foods', ids], ({ foods }) => foods.getFoods(ids));
+}

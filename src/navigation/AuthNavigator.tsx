@@ -1,0 +1,21 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import type { AuthRoutes } from './routes';
+import { useNavigationTheme, useScreenOptions } from './screenOptions';
+
+const Stack = createStackNavigator<AuthRoutes>();
+
+export function AuthNavigator(): ReactElement {
+  const options = useScreenOptions();
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={options.screen}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

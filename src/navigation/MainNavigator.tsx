@@ -1,0 +1,43 @@
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { AddFoodScreen } from '@/screens/addFood/AddFoodScreen';
+import { EntryEditScreen } from '@/screens/entry/EntryEditScreen';
+import { QuickEntryScreen } from '@/screens/entry/QuickEntryScreen';
+import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { PortionPickerScreen } from '@/screens/portion/PortionPickerScreen';
+import { EditTargetsScreen } from '@/screens/targets/EditTargetsScreen';
+import { OnboardingScreen } from '@/screens/targets/OnboardingScreen';
+import { isEntitled } from '@/store/entitlementStore';
+import type { MainRoutes } from './routes';
+import { useNavigationTheme, useScreenOptions } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<MainRoutes>();
+
+function getInitialState(hasTarget: boolean): InitialState {
+  const routes: { name: keyof MainRoutes }[] = [{ name: 'Tabs' }];
+  if (!isEntitled()) routes.push({ name: 'Paywall' });
+  else if (!hasTarget) routes.push({ name: 'Onboarding' });
+  return { index: routes.length - 1, routes };
+}
+
+export function MainNavigator({ hasTarget }: { hasTarget: boolean }): ReactElement {
+  const options = useScreenOptions();
+  return (
+    <NavigationContainer theme={useNavigationTheme()} initialState={getInitialState(hasTarget)}>
+      <Stack.Navigator screenOptions={options.screen}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="EditTargets" component={EditTargetsScreen} />
+        <Stack.Group screenOptions={options.sheet}>
+          <Stack.Screen name="AddFood" component={AddFoodScreen} />
+          <Stack.Screen name="PortionPicker" component={PortionPickerScreen} />
+          <Stack.Screen name="QuickEntry" component={QuickEntryScreen} />
+          <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '@/components/base';
+import { useApiErrorMessage } from '@/hooks/useApiErrorMessage';
+import { useResetCodeRequest } from './useResetCodeRequest';
+
+/** Gives a mail time to arrive, since each new code invalidates the previous one. */
+const RESEND_DELAY_SECONDS = 30;
+
+export function ResendCodeButton({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useApiErrorMessage();
+  const { mutate, error, isPending, isSuccess } = useResetCodeRequest();
+  const [seconds, setSeconds] = useState(RESEND_DELAY_SECONDS);
+  const isWaiting = seconds > 0;
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const interval = setInterval(() => setSeconds((previous) => previous - 1), 1000);
+    return () => clearInterval(interval);
+  }, [isWaiting]);
+
+  return (
+    <>
+      {isSuccess && <Notice tone="success" message={t('settings.passwordReset.resent')} />}
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <Button
+        isSmall
+        variant="text"
+        label={isWaiting ? t('settings.passwordReset.resendIn', { seconds }) : t('settings.passwordReset.resend')}
+        isDisabled={isWaiting}
+        isLoading={isPending}
+        onPress={() => mutate(email, { onSuccess: () => setSeconds(RESEND_DELAY_SECONDS) })}
+      />
+    </>
+  );
+}
