@@ -34,10 +34,13 @@ describe('createDiaryCsv', () => {
     (name) => expect(exportRows([createEntry({ name })])[0].name).toBe(`'${name}`),
   );
 
-  it.each(['sr', 'en'])('keeps separators, quotes and line breaks in a name (%s)', (dialectName) => {
-    const name = 'Ђувеч; 2,8% "domaći"\nžuti';
-    expect(exportRows([createEntry({ name })], dialectName)).toMatchObject([{ name }]);
-  });
+  it.each(['sr', 'en'])(
+    'keeps separators, quotes and line breaks in a name (%s)',
+    (dialectName) => {
+      const name = 'Ђувеч; 2,8% "domaći"\nžuti';
+      expect(exportRows([createEntry({ name })], dialectName)).toMatchObject([{ name }]);
+    },
+  );
 
   it('leaves the amount of a quick entry empty', () => {
     expect(exportRows([createEntry({ grams: null })])[0]).toMatchObject({ grams: '', kcal: '438' });
