@@ -47,6 +47,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     ...deviceServices,
     http: { adapter: server.adapter },
     billing: createFakeBilling(async () => email),
+    csvSharing: { shareFile: jest.fn(), deleteFiles: jest.fn() },
     databaseFiles: createMemoryDatabaseFiles(),
     secureStore: unencryptedStore,
     createId: randomUUID,

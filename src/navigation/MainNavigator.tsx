@@ -6,6 +6,9 @@ import { EntryEditScreen } from '@/screens/entry/EntryEditScreen';
 import { QuickEntryScreen } from '@/screens/entry/QuickEntryScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { PortionPickerScreen } from '@/screens/portion/PortionPickerScreen';
+import { CreditsScreen } from '@/screens/settings/CreditsScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { SyncScreen } from '@/screens/sync/SyncScreen';
 import { EditTargetsScreen } from '@/screens/targets/EditTargetsScreen';
 import { OnboardingScreen } from '@/screens/targets/OnboardingScreen';
 import { isEntitled } from '@/store/entitlementStore';
@@ -31,6 +34,9 @@ export function MainNavigator({ hasTarget }: { hasTarget: boolean }): ReactEleme
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="EditTargets" component={EditTargetsScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Group screenOptions={options.sheet}>
           <Stack.Screen name="AddFood" component={AddFoodScreen} />
           <Stack.Screen name="PortionPicker" component={PortionPickerScreen} />

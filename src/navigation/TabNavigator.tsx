@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -10,6 +11,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

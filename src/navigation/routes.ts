@@ -20,6 +20,8 @@ export interface AddFoodParams {
 export type AuthRoutes = {
   Welcome: undefined;
   SignUp: { email: string };
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
 };
 
 export type TabRoutes = {
@@ -33,6 +35,9 @@ export type MainRoutes = {
   Paywall: undefined;
   Onboarding: undefined;
   EditTargets: undefined;
+  Sync: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
   AddFood: AddFoodParams;
   PortionPicker: {
     destination: Destination;

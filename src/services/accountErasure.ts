@@ -8,7 +8,8 @@ const erasureMutex = new Mutex();
  * Erases the local data of the account that `endSession` marked, if there is one. The mark is
  * removed last, so an interrupted erasure runs again: every step must be idempotent.
  */
-export function completeErasure({ sessionStore, databaseFiles }: Runtime): Promise<void> {
+export function completeErasure(runtime: Runtime): Promise<void> {
+  const { sessionStore, databaseFiles } = runtime;
   return erasureMutex.runExclusive(async () => {
     const { erasureUserId, clearErasureMark } = sessionStore.getState();
     if (!erasureUserId) return;
@@ -16,6 +17,7 @@ export function completeErasure({ sessionStore, databaseFiles }: Runtime): Promi
     await (await databaseFiles.openUserDatabase(erasureUserId)).close();
     await databaseFiles.deleteUserDatabase(erasureUserId);
     await deleteDrafts(erasureUserId);
+    runtime.csvSharing.deleteFiles();
     await clearErasureMark();
   });
 }

@@ -20,10 +20,18 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+export interface CsvSharing {
+  /** Resolves when the share sheet has closed. */
+  shareFile: (fileName: string, content: string) => Promise<void>;
+  /** Removes the copy that `shareFile` left on the phone. */
+  deleteFiles: () => void;
+}
+
 /** Everything that the entry point supplies to the app. */
 export interface AppServices {
   http: Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>;
   billing: BillingService;
+  csvSharing: CsvSharing;
   databaseFiles: DatabaseFiles;
   secureStore: SecureStore;
   DatePicker: ComponentType<DatePickerProps>;

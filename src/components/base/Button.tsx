@@ -13,7 +13,7 @@ import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'text' | 'quiet' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'text' | 'quiet' | 'danger' | 'dangerText';
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onAccent',
@@ -21,6 +21,7 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   text: 'primaryText',
   quiet: 'textSecondary',
   danger: 'danger',
+  dangerText: 'danger',
 };
 
 export interface ButtonProps {
@@ -86,4 +87,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   text: { paddingHorizontal: SPACING.sm },
   quiet: { paddingHorizontal: SPACING.sm },
   danger: { backgroundColor: colors.dangerTint },
+  dangerText: { paddingHorizontal: SPACING.sm },
 }));

@@ -5,8 +5,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles, layout, SPACING } from '@/theme';
+import { ActivityIndicator, View } from 'react-native';
+import { createThemedStyles, layout, SPACING, useTheme } from '@/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +16,8 @@ export interface ListRowProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  /** The colour of the icon tile. */
+  tint?: 'primary' | 'success' | 'warning';
   /** Replaces the icon tile. */
   leading?: ReactNode;
   description?: string;
@@ -25,25 +27,31 @@ export interface ListRowProps {
   isSelected?: boolean;
   hasChevron?: boolean;
   isDestructive?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
 }
 
 /** A row of a menu, a settings group or a list of choices. Put rows in a ListGroup. */
 export function ListRow(props: ListRowProps): ReactElement {
   const { label, onPress, icon, leading, description, value, isSelected, isDestructive } = props;
   const styles = useStyles();
+  const { colors } = useTheme();
+  const tint = isDestructive ? 'danger' : (props.tint ?? 'primary');
   const isChoice = isSelected !== undefined;
 
   return (
     <Touchable
       role={isChoice ? 'radio' : 'button'}
       aria-checked={isSelected}
+      aria-busy={props.isLoading}
+      disabled={props.isLoading}
       onPress={onPress}
       style={[layout.row, styles.row]}
     >
       {leading}
       {icon && (
-        <View style={[layout.center, styles.tile, isDestructive && styles.destructiveTile]}>
-          <Icon name={icon} size={20} color={isDestructive ? 'danger' : 'primary'} />
+        <View style={[layout.center, styles.tile, { backgroundColor: colors[`${tint}Tint`] }]}>
+          <Icon name={icon} size={20} color={tint} />
         </View>
       )}
       <View style={layout.grow}>
@@ -61,6 +69,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           {value}
         </AppText>
       )}
+      {props.isLoading && <ActivityIndicator color={colors.primary} />}
       {props.hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       {isChoice && (
         <Icon
@@ -89,8 +98,7 @@ export function ListGroup({ children }: PropsWithChildren): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { minHeight: 60, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
-  tile: { width: 38, height: 38, borderRadius: 12, backgroundColor: colors.primaryTint },
-  destructiveTile: { backgroundColor: colors.dangerTint },
+  tile: { width: 38, height: 38, borderRadius: 12 },
   value: { maxWidth: '45%', textAlign: 'right' },
   divider: { height: 1, marginLeft: SPACING.lg, backgroundColor: colors.border },
 }));

@@ -47,7 +47,11 @@ export function ForgotPasswordScreen({
     <Screen
       title={t('settings.passwordReset.title')}
       footer={
-        <Button label={t('settings.passwordReset.send')} isLoading={codeRequest.isPending} onPress={submit} />
+        <Button
+          label={t('settings.passwordReset.send')}
+          isLoading={codeRequest.isPending}
+          onPress={submit}
+        />
       }
     >
       <AuthIntro illustration="lock" message={t('settings.passwordReset.message')} />

@@ -27,7 +27,11 @@ export function ResendCodeButton({ email }: { email: string }): ReactElement {
       <Button
         isSmall
         variant="text"
-        label={isWaiting ? t('settings.passwordReset.resendIn', { seconds }) : t('settings.passwordReset.resend')}
+        label={
+          isWaiting
+            ? t('settings.passwordReset.resendIn', { seconds })
+            : t('settings.passwordReset.resend')
+        }
         isDisabled={isWaiting}
         isLoading={isPending}
         onPress={() => mutate(email, { onSuccess: () => setSeconds(RESEND_DELAY_SECONDS) })}

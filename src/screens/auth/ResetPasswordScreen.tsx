@@ -58,10 +58,17 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
     <Screen
       title={t('settings.passwordReset.resetTitle')}
       footer={
-        <Button label={t('settings.passwordReset.submit')} isLoading={reset.isPending} onPress={submit} />
+        <Button
+          label={t('settings.passwordReset.submit')}
+          isLoading={reset.isPending}
+          onPress={submit}
+        />
       }
     >
-      <AuthIntro illustration="envelope" message={t('settings.passwordReset.resetMessage', { email })} />
+      <AuthIntro
+        illustration="envelope"
+        message={t('settings.passwordReset.resetMessage', { email })}
+      />
       <FormField
         control={control}
         name="code"

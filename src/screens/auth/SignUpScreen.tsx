@@ -4,9 +4,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
-import { AppText, Button, IllustrationTile, Notice, Screen } from '@/components/base';
+import { Button, Notice, Screen } from '@/components/base';
 import { useApiErrorMessage } from '@/hooks/useApiErrorMessage';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -14,7 +13,7 @@ import type { AuthScreenProps } from '@/navigation/routes';
 import { ApiError } from '@/services/api/apiError';
 import { signUp } from '@/services/api/authApi';
 import type { Credentials } from '@/services/api/types';
-import { layout } from '@/theme';
+import { AuthIntro } from './AuthIntro';
 import { EmailField, PasswordField } from './CredentialFields';
 
 export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>): ReactElement {
@@ -50,12 +49,7 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>): ReactElement
         <Button label={t('auth.signUp')} isLoading={createAccount.isPending} onPress={submit} />
       }
     >
-      <View style={layout.row}>
-        <IllustrationTile name="burek" size={68} color="primaryTint" />
-        <AppText color="textSecondary" style={layout.grow}>
-          {t('auth.signUpIntro')}
-        </AppText>
-      </View>
+      <AuthIntro illustration="burek" message={t('auth.signUpIntro')} />
       <EmailField
         control={control}
         name="email"

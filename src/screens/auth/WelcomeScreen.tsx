@@ -85,6 +85,13 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
           autoComplete="current-password"
           onSubmitEditing={submit}
         />
+        <Button
+          isSmall
+          variant="text"
+          label={t('settings.passwordReset.link')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+          style={styles.forgotLink}
+        />
         {signIn.error ? (
           <Notice tone="error" message={getErrorMessage(signIn.error)} />
         ) : (
@@ -103,5 +110,6 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
 
 const styles = StyleSheet.create({
   form: { padding: SPACING.xl, paddingBottom: SPACING.lg },
+  forgotLink: { alignSelf: 'flex-end', marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
   heading: { marginBottom: SPACING.xs },
 });

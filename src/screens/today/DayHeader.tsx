@@ -9,6 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useMainNavigation } from '@/navigation/routes';
 import { selectDate, useDayStore } from '@/store/dayStore';
 import { createThemedStyles, layout, RADII, SPACING, TOUCH_TARGET } from '@/theme';
+import { SyncIndicator } from '../sync/SyncIndicator';
 
 function StreakPill(): ReactElement | null {
   const { t } = useTranslation();
@@ -57,6 +58,7 @@ export function DayHeader(): ReactElement {
           <Icon name="chevron-down" size={20} color="textSecondary" />
         </View>
       </Touchable>
+      <SyncIndicator />
       {selectedDate === today ? (
         <StreakPill />
       ) : (

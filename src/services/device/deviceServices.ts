@@ -2,10 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { NativeDatePicker } from '@/components/base/NativeDatePicker';
 import type { AppServices } from '../appServices';
+import { csvSharing } from './csvSharing';
 import { databaseFiles } from './databaseFiles';
 
 /** The services that come from the phone itself. */
 export const deviceServices: Omit<AppServices, 'http' | 'billing'> = {
+  csvSharing,
   databaseFiles,
   secureStore: SecureStore,
   DatePicker: NativeDatePicker,
