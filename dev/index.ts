@@ -5,6 +5,7 @@ import { createApp } from '@/root/createApp';
 import type { Session } from '@/services/api/types';
 import { deviceServices } from '@/services/device/deviceServices';
 import { createFakeBilling } from './billing/fakeBilling';
+import { withFakeStoreControl } from './billing/withFakeStoreControl';
 import { browserServices } from './browser/browserServices';
 
 const isBrowser = Platform.OS === 'web';
@@ -21,10 +22,7 @@ async function getSignedInEmail(): Promise<string> {
   return session ? (JSON.parse(session) as Session).user.email : '';
 }
 
-registerRootComponent(
-  createApp({
-    ...platformServices,
-    http: { baseURL: getApiUrl() },
-    billing: createFakeBilling(getSignedInEmail),
-  }),
-);
+const billing = createFakeBilling(getSignedInEmail);
+const App = createApp({ ...platformServices, http: { baseURL: getApiUrl() }, billing });
+
+registerRootComponent(withFakeStoreControl(App, billing));

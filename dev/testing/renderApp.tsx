@@ -46,7 +46,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const services: AppServices = {
     ...deviceServices,
     http: { adapter: server.adapter },
-    billing: createFakeBilling(async () => email),
+    billing: createFakeBilling(async () => email, options.services?.getCurrentTime),
     csvSharing: { shareFile: jest.fn(), deleteFiles: jest.fn() },
     databaseFiles: createMemoryDatabaseFiles(),
     secureStore: unencryptedStore,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AddFoodScreen } from '@/screens/addFood/AddFoodScreen';
 import { EntryEditScreen } from '@/screens/entry/EntryEditScreen';
 import { QuickEntryScreen } from '@/screens/entry/QuickEntryScreen';
+import { PrivacyScreen, TermsScreen } from '@/screens/legal/LegalScreens';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { PortionPickerScreen } from '@/screens/portion/PortionPickerScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
@@ -37,6 +38,8 @@ export function MainNavigator({ hasTarget }: { hasTarget: boolean }): ReactEleme
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Group screenOptions={options.sheet}>
           <Stack.Screen name="AddFood" component={AddFoodScreen} />
           <Stack.Screen name="PortionPicker" component={PortionPickerScreen} />

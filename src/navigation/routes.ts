@@ -17,7 +17,12 @@ export interface AddFoodParams {
 }
 
 // React Navigation requires type aliases, not interfaces, for route lists.
-export type AuthRoutes = {
+export type LegalRoutes = {
+  Terms: undefined;
+  Privacy: undefined;
+};
+
+export type AuthRoutes = LegalRoutes & {
   Welcome: undefined;
   SignUp: { email: string };
   ForgotPassword: { email: string };
@@ -30,7 +35,7 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type MainRoutes = {
+export type MainRoutes = LegalRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Paywall: undefined;
   Onboarding: undefined;

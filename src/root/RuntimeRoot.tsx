@@ -41,7 +41,9 @@ function SignedOutRoot(): ReactElement {
 }
 
 function SessionRoot(): ReactElement {
-  const userId = useStore(useRuntime().sessionStore, (state) => state.session?.user.id);
+  const { sessionStore, crashReporter } = useRuntime();
+  const userId = useStore(sessionStore, (state) => state.session?.user.id);
+  useEffect(() => crashReporter?.setUserId(userId ?? null), [crashReporter, userId]);
   return userId ? <AccountRoot key={userId} /> : <SignedOutRoot />;
 }
 

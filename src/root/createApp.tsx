@@ -23,7 +23,10 @@ export function createApp(services: AppServices): ComponentType {
           <KeyboardProvider>
             <ThemeProvider>
               <ThemedStatusBar />
-              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <ErrorBoundary
+                FallbackComponent={RecoveryScreen}
+                onError={services.crashReporter?.reportError}
+              >
                 <RuntimeRoot services={services} />
               </ErrorBoundary>
               <ToastHost />

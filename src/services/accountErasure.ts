@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { deleteDrafts } from '@/store/draftStore';
+import { deleteEntitlementCache } from './billing/entitlementCache';
 import type { Runtime } from './runtime';
 
 const erasureMutex = new Mutex();
@@ -17,6 +18,7 @@ export function completeErasure(runtime: Runtime): Promise<void> {
     await (await databaseFiles.openUserDatabase(erasureUserId)).close();
     await databaseFiles.deleteUserDatabase(erasureUserId);
     await deleteDrafts(erasureUserId);
+    await deleteEntitlementCache(erasureUserId);
     runtime.csvSharing.deleteFiles();
     await clearErasureMark();
   });

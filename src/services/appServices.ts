@@ -1,8 +1,10 @@
 import type { CreateAxiosDefaults } from 'axios';
 import type { ComponentType } from 'react';
+import type { Operator } from '@/config/appConfig';
 import type { DatabaseFiles } from '@/database/sqlConnection';
 import type { LocalDate } from '@/domain/localDate';
 import type { BillingService } from './billing/billingService';
+import type { CrashReporter } from './crashReporting/crashReporter';
 
 export interface SecureStore {
   getItemAsync: (key: string) => Promise<string | null>;
@@ -37,4 +39,7 @@ export interface AppServices {
   DatePicker: ComponentType<DatePickerProps>;
   getCurrentTime: () => Date;
   createId: () => string;
+  /** Absent unless a Sentry DSN is configured. */
+  crashReporter?: CrashReporter;
+  operator?: Operator;
 }

@@ -10,6 +10,7 @@ import { useApiErrorMessage } from '@/hooks/useApiErrorMessage';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { AuthScreenProps } from '@/navigation/routes';
+import { LegalConsent } from '@/screens/legal/LegalConsent';
 import { ApiError } from '@/services/api/apiError';
 import { signUp } from '@/services/api/authApi';
 import type { Credentials } from '@/services/api/types';
@@ -65,6 +66,7 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>): ReactElement
         onSubmitEditing={submit}
       />
       {requestError && <Notice tone="error" message={requestError} />}
+      <LegalConsent />
     </Screen>
   );
 }
