@@ -6,7 +6,7 @@ type RecordData<Type extends RecordType> = NonNullable<Extract<SyncRecord, { typ
 
 export const TIMESTAMP = '2026-03-01T12:00:00.000Z';
 
-const PER_100 = { kcalPer100: 250, proteinPer100: 20, carbsPer100: 2, fatPer100: 18 };
+export const PER_100 = { kcalPer100: 250, proteinPer100: 20, carbsPer100: 2, fatPer100: 18 };
 const PORTION = {
   unit: 'piece',
   grams: 25,

@@ -1,5 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray, max, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, max, sql } from 'drizzle-orm';
 import { users } from '../account/account.tables.js';
 import { DATABASE, type Database, type Transaction } from '../database/database.js';
 import { planUpload, type Upload, type UploadPlan } from './plan-upload.js';
@@ -24,6 +24,21 @@ async function getLatestVersion(queries: Database | Transaction, userId: string)
   return latest?.version ?? 0;
 }
 
+async function findChanges(
+  transaction: Transaction,
+  userId: string,
+  ids: string[],
+): Promise<Change[]> {
+  // No index serves this comparison, which forces a lookup by ID. With `=`, the planner reads the
+  // whole history of a user whom its statistics take for an average one.
+  const isOwnedByUser = sql`${syncRecords.userId} is not distinct from ${userId}`;
+  const rows = await transaction
+    .select()
+    .from(syncRecords)
+    .where(and(inArray(syncRecords.id, ids), isOwnedByUser));
+  return rows.map(convertRowToChange);
+}
+
 async function writeChanges(
   transaction: Transaction,
   userId: string,
@@ -40,7 +55,7 @@ async function writeChanges(
     .insert(syncRecords)
     .values(rows)
     .onConflictDoUpdate({
-      target: [syncRecords.userId, syncRecords.id],
+      target: [syncRecords.id, syncRecords.userId],
       set: {
         version: sql`excluded.version`,
         updatedAt: sql`excluded.updated_at`,
@@ -66,31 +81,35 @@ export class SyncRepository {
       if (!user) return undefined;
 
       const ids = uploads.map((upload) => upload.change.id);
-      const storedRows = await transaction
-        .select()
-        .from(syncRecords)
-        .where(and(eq(syncRecords.userId, userId), inArray(syncRecords.id, ids)));
-      const plan = planUpload(uploads, storedRows.map(convertRowToChange));
+      const plan = planUpload(uploads, await findChanges(transaction, userId, ids));
       if (plan.writes.length > 0) await writeChanges(transaction, userId, plan.writes);
       return plan;
     });
   }
 
+  /** A page is a range of versions, not a LIMIT, so that its cost is bounded under any query plan. */
   async getChangePage(userId: string, cursor: number): Promise<ChangePage> {
+    const latestCursor = await getLatestVersion(this.database, userId);
+    if (cursor === latestCursor) return { changes: [], cursor, latestCursor, hasMore: false };
+
+    // A device is ahead of the server only after a database restore; it then downloads everything.
+    const startCursor = cursor > latestCursor ? 0 : cursor;
+    const endCursor = Math.min(startCursor + PAGE_SIZE, latestCursor);
     const rows = await this.database
       .select()
       .from(syncRecords)
-      .where(and(eq(syncRecords.userId, userId), gt(syncRecords.version, cursor)))
-      .orderBy(syncRecords.version)
-      .limit(PAGE_SIZE + 1);
-    const pageRows = rows.slice(0, PAGE_SIZE);
-    const pageCursor = pageRows.at(-1)?.version ?? cursor;
-    const hasMore = rows.length > PAGE_SIZE;
+      .where(
+        and(
+          eq(syncRecords.userId, userId),
+          between(syncRecords.version, startCursor + 1, endCursor),
+        ),
+      )
+      .orderBy(syncRecords.version);
     return {
-      changes: pageRows.map(convertRowToChange),
-      cursor: pageCursor,
-      latestCursor: hasMore ? await getLatestVersion(this.database, userId) : pageCursor,
-      hasMore,
+      changes: rows.map(convertRowToChange),
+      cursor: endCursor,
+      latestCursor,
+      hasMore: endCursor < latestCursor,
     };
   }
 

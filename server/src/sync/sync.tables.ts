@@ -28,7 +28,7 @@ export const syncRecords = pgTable(
     data: jsonb('data'),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.id] }),
+    primaryKey({ columns: [table.id, table.userId] }),
     uniqueIndex('sync_records_version_index').on(table.userId, table.version),
     index('sync_records_food_index')
       .on(table.userId)

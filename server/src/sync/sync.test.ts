@@ -172,6 +172,12 @@ describe('cursor', () => {
     });
   });
 
+  it('restarts from the beginning when it is ahead of a restored database', async () => {
+    await uploadMutations(user, createEntries(2));
+
+    expect(await downloadChanges(user, 50)).toMatchObject({ changes: { length: 2 }, cursor: 2 });
+  });
+
   it('splits a long history into pages', async () => {
     for (let count = 0; count <= PAGE_SIZE; count += MAX_MUTATION_COUNT) {
       await uploadMutations(user, createEntries(MAX_MUTATION_COUNT), { cursor: count });
