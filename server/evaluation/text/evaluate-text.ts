@@ -34,6 +34,7 @@ const { values, positionals } = parseArgs({
 const sampleSets: Record<string, Sample[]> = {
   'diary, tuning': readDiarySamples('tuning'),
   'diary, held-out': readDiarySamples('held-out'),
+  'diary, fresh': readDiarySamples('fresh'),
 };
 if (positionals[0] !== undefined) {
   const lines = readLineSamples(join(positionals[0], 'lines.csv'));

@@ -136,9 +136,9 @@ export const UNIT_WORDS = createLookup<UnitMeaning>([
   ['prstohvat prstohvata pinch', { unit: 'pinch' }],
 ]);
 
-/** Unit words that also begin food names (Red Bull, kocka za supu, cup cake) or are too short. */
+/** Unit words that also begin food names (rebro, ledene kocke) or are too short. */
 export const UNITS_NEEDING_QUANTITY = createWordSet(
-  'g gr l dc cl deca deci deka lit red rebro skup skupa kom pc can tin zrna kuglice kocke kockice',
+  'g gr l dc cl deca deci deka lit rebro skup skupa kom pc can tin zrna kuglice kocke kockice',
 );
 
 export const SIZE_WORDS = createLookup<AmountSize>([

@@ -1,3 +1,4 @@
+import { calculateEditDistances } from '../text/editDistance.ts';
 import type { Token } from '../text/tokenize.ts';
 import {
   type AmountSize,
@@ -42,6 +43,9 @@ const HALF_SUFFIX_PATTERN = /^(?:i po|i pol|ipo|ipol|and a half)(?= |$)/;
 /** Serbian writes one thousand as 1.000. */
 const THOUSANDS_PATTERN = /^[1-9]\.\d00$/;
 const MAX_UNIT_ADJECTIVE_COUNT = 2;
+/** Unit words that no food name resembles, so that a typo in them is safe to correct. */
+const LONG_UNIT_WORDS = ['kilograma', 'mililitara', 'decilitara', 'kasicica', 'kasicice'];
+const MIN_MISSPELLED_UNIT_LENGTH = 7;
 
 function getText(tokens: readonly Token[], index: number): string {
   return tokens[index]?.text ?? '';
@@ -109,6 +113,19 @@ function readQuantity(tokens: readonly Token[], index: number): Reading<number> 
   return { value: (low.value + high.value) / 2, endIndex: high.endIndex };
 }
 
+function findUnitMeaning(word: string): UnitMeaning | undefined {
+  const meaning = UNIT_WORDS.get(word);
+  if (meaning !== undefined || word.length < MIN_MISSPELLED_UNIT_LENGTH) return meaning;
+  const intendedWord = LONG_UNIT_WORDS.find(
+    (unitWord) => unitWord[0] === word[0] && calculateEditDistances(word, unitWord).toWord === 1,
+  );
+  return UNIT_WORDS.get(intendedWord ?? word);
+}
+
+export function isUnitWord(word: string): boolean {
+  return UNIT_WORDS.has(word);
+}
+
 type SizedUnit = UnitMeaning & { size: AmountSize | null };
 
 /** Reads a unit with the adjectives before it: "velike pune kašike". */
@@ -117,9 +134,12 @@ function readUnit(tokens: readonly Token[], index: number): Reading<SizedUnit> |
   let isTeaspoon = false;
   for (let offset = 0; offset <= MAX_UNIT_ADJECTIVE_COUNT; offset++) {
     const word = getText(tokens, index + offset);
-    const meaning = UNIT_WORDS.get(word);
+    const meaning = findUnitMeaning(word);
     if (meaning !== undefined) {
       const endIndex = index + offset + 1;
+      // "Red" is a row of chocolate, and otherwise the English colour.
+      const nextTokens = tokens.slice(endIndex, endIndex + 2);
+      if (word === 'red' && !nextTokens.some(({ text }) => /^(?:cok|milk)/.test(text))) return null;
       if (meaning.unit !== 'tablespoon') return { value: { ...meaning, size }, endIndex };
       const unit = isTeaspoon || size === 'small' ? 'teaspoon' : 'tablespoon';
       return { value: { unit, size: null }, endIndex };
@@ -157,12 +177,10 @@ function readMeasure(tokens: readonly Token[], index: number): AmountReading | n
     UNITS_NEEDING_QUANTITY.has(getText(tokens, unit.endIndex - 1)) ||
     getText(tokens, unit.endIndex) === 'za';
   if (quantity === null && isPartOfName) return null;
-  if (getText(tokens, unitIndex) === 'red' && quantity !== null && quantity.value > 1) {
-    return readCount(tokens, quantity);
-  }
+
   const { factor = 1, label = null, size } = unit.value;
-  const isMetric = unit.value.unit === 'gram' || unit.value.unit === 'milliliter';
-  const hasThousands = isMetric && factor === 1 && THOUSANDS_PATTERN.test(getText(tokens, index));
+  const hasThousands =
+    isMetricAmount(unit.value) && factor === 1 && THOUSANDS_PATTERN.test(getText(tokens, index));
   const half = readHalfSuffix(tokens, unit.endIndex);
   const count = (quantity?.value ?? 1) * (hasThousands ? 1000 : 1) + half.value;
   return {
@@ -203,4 +221,8 @@ export function readAmount(tokens: readonly Token[], index: number): AmountReadi
 /** True when the tokens of a bare count include a multiplication sign: "x2" or "2x". */
 export function hasMultiplicationSign(tokens: readonly Token[]): boolean {
   return tokens.some((token) => MULTIPLICATION_SIGNS.has(token.text));
+}
+
+export function isMetricAmount(amount: Pick<ParsedAmount, 'unit'>): boolean {
+  return amount.unit === 'gram' || amount.unit === 'milliliter';
 }

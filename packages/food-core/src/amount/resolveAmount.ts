@@ -27,7 +27,7 @@ const LABEL_MILLILITERS: Partial<Record<string, number>> = { soljica: 100, krigl
 /** Portions that stand in for a missing one, best first. */
 const SUBSTITUTE_UNITS: Partial<Record<PortionUnit, PortionUnit[]>> = {
   piece: ['slice', 'head', 'cube', 'clove', 'stalk', 'leaf', 'serving', 'pack'],
-  slice: ['piece', 'serving', 'cube'],
+  slice: ['clove', 'piece', 'serving', 'cube'],
   serving: ['plate', 'bowl'],
   plate: ['bowl', 'serving'],
   bowl: ['plate', 'serving'],
@@ -106,6 +106,19 @@ function convertVolume(milliliters: number, food: PortionedFood): ConvertedAmoun
   };
 }
 
+/** Scales the nearest serving that is labelled with a count, such as "10 ćevapa". */
+function convertCountedServing(quantity: number, food: PortionedFood): ConvertedAmount | null {
+  const [nearest] = food.portions
+    .map((portion) => ({ portion, count: Number.parseInt(portion.labelLocal, 10) }))
+    .filter(
+      ({ portion, count }) => portion.unit === 'serving' && count > 0 && count < MIN_BARE_GRAMS,
+    )
+    .sort((first, second) => Math.abs(first.count - quantity) - Math.abs(second.count - quantity));
+  if (nearest === undefined || quantity >= MIN_BARE_GRAMS) return null;
+  const { portion, count } = nearest;
+  return { grams: (portion.grams * quantity) / count, portion, isApproximate: count !== quantity };
+}
+
 function convertCount(amount: ParsedAmount, food: PortionedFood): ConvertedAmount | null {
   const { quantity } = amount;
   const fractionLabel = FRACTION_LABELS.get(quantity) ?? '';
@@ -113,7 +126,11 @@ function convertCount(amount: ParsedAmount, food: PortionedFood): ConvertedAmoun
   if (fractionPortion) {
     return { grams: fractionPortion.grams, portion: fractionPortion, isApproximate: false };
   }
-  const piece = findPortion(food, 'piece') ?? findPortion(food, 'head');
+
+  const wholeBar = food.portions.find((portion) => hasLabel(portion, 'tabla'));
+  const piece = wholeBar ?? findPortion(food, 'piece') ?? findPortion(food, 'head');
+  const countedAmount = piece || quantity <= 2 ? null : convertCountedServing(quantity, food);
+  if (countedAmount) return countedAmount;
   if (quantity >= MIN_BARE_GRAMS && (piece?.grams ?? Infinity) > MAX_SMALL_PIECE_GRAMS) {
     return { grams: quantity, portion: null, isApproximate: true };
   }

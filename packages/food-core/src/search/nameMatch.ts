@@ -6,7 +6,7 @@ export interface NameMatch {
   score: number;
   /** Required query words that the food lacks. */
   missingWords: QueryWord[];
-  /** Required query words that only another name of the food has. */
+  /** Required query words that neither the matched name nor the Serbian name has, but another does. */
   borrowedWords: QueryWord[];
   /** The lowest quality among the matched required words. */
   lowestQuality: number;
@@ -35,6 +35,7 @@ interface WordMatch {
 interface Fallback {
   brandQuality: number;
   otherNameQuality: number;
+  isInLocalName: boolean;
   isContradicted: boolean;
 }
 
@@ -129,25 +130,27 @@ function scorePhrase(
   const nounIndex = phrase.roles.lastIndexOf('head');
   let weightSum = 0;
   let qualitySum = 0;
-  fallbacks.forEach(({ brandQuality, otherNameQuality, isContradicted }, wordIndex) => {
-    const wordMatch = wordMatches[wordIndex];
-    if (wordMatch === undefined) return;
-    const { word, termIndex } = wordMatch;
-    const ownQuality = Math.max(wordMatch.quality, brandQuality);
-    const quality = ownQuality > 0 ? ownQuality : otherNameQuality * OTHER_NAME_FACTOR;
-    weightSum += getWordWeight(word);
-    qualitySum += getWordWeight(word) * quality;
-    match.isContradicted ||= isContradicted && ownQuality === 0;
-    match.hasEveryWord &&= quality > 0;
+  fallbacks.forEach(
+    ({ brandQuality, otherNameQuality, isInLocalName, isContradicted }, wordIndex) => {
+      const wordMatch = wordMatches[wordIndex];
+      if (wordMatch === undefined) return;
+      const { word, termIndex } = wordMatch;
+      const ownQuality = Math.max(wordMatch.quality, brandQuality);
+      const quality = ownQuality > 0 ? ownQuality : otherNameQuality * OTHER_NAME_FACTOR;
+      weightSum += getWordWeight(word);
+      qualitySum += getWordWeight(word) * quality;
+      match.isContradicted ||= isContradicted && ownQuality === 0;
+      match.hasEveryWord &&= quality > 0;
 
-    if (word.isOptional) return;
-    match.isBrandMatched ||= brandQuality >= MATCH_QUALITY.inflected && wordMatch.quality === 0;
-    if (quality === 0) match.missingWords.push(word);
-    else if (ownQuality === 0) match.borrowedWords.push(word);
-    else match.lowestQuality = Math.min(match.lowestQuality, quality);
-    match.isHeadMatched ||= phrase.roles[termIndex] === 'head' && !word.isComplement;
-    match.isNounMatched ||= termIndex === nounIndex;
-  });
+      if (word.isOptional) return;
+      match.isBrandMatched ||= brandQuality >= MATCH_QUALITY.inflected && wordMatch.quality === 0;
+      if (quality === 0) match.missingWords.push(word);
+      else match.lowestQuality = Math.min(match.lowestQuality, ownQuality || otherNameQuality);
+      if (quality > 0 && ownQuality === 0 && !isInLocalName) match.borrowedWords.push(word);
+      match.isHeadMatched ||= phrase.roles[termIndex] === 'head' && !word.isComplement;
+      match.isNounMatched ||= termIndex === nounIndex;
+    },
+  );
 
   // Part of an alias says little: "salata" is in an alias of Krastavac.
   const coverage = match.nameCoverage ** (phrase.kind === 'alias' ? 3 : 1);
@@ -173,6 +176,7 @@ export function matchDocument(query: Query, document: SearchDocument): NameMatch
   const fallbacks = query.map((word, index): Fallback => ({
     brandQuality: Math.max(0, ...document.brandTerms.map((term) => getMatchQuality(word, term))),
     otherNameQuality: Math.max(...matchesByPhrase.map((matches) => matches[index]?.quality ?? 0)),
+    isInLocalName: (matchesByPhrase[0]?.[index]?.quality ?? 0) > 0,
     isContradicted: matchesByPhrase[0]?.[index]?.isContradicted === true,
   }));
 

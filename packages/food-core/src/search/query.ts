@@ -12,6 +12,7 @@ export const MATCH_QUALITY = {
   shortestPrefix: 0.78,
   longestPrefix: 0.92,
   oneTypo: 0.75,
+  inflectedWithTypo: 0.71,
   derived: 0.7,
   prefixWithTypo: 0.66,
   twoTypos: 0.62,
@@ -54,6 +55,12 @@ function createQueryWord(typedWord: TypedWord, text: string): QueryWord {
   return { text, isOptional, isNegated, isComplement, isPrefixAllowed, termQualities: new Map() };
 }
 
+/** A different final vowel is a case ending, not a second typo: jogrta and jogurt. */
+function isTypoWithCaseEnding(spelling: string, termSpelling: string): boolean {
+  const removeEnding = (word: string): string => word.replace(/[aeiou]$/, '');
+  return calculateEditDistances(removeEnding(spelling), removeEnding(termSpelling)).toWord <= 1;
+}
+
 function calculateTypoQuality(word: TypedWord, term: string): number {
   const spelling = simplifySpelling(word.text);
   const termSpelling = simplifySpelling(term);
@@ -62,11 +69,13 @@ function calculateTypoQuality(word: TypedWord, term: string): number {
   if (word.isPrefixAllowed && toPrefix === 0) return MATCH_QUALITY.shortestPrefix;
   if (toWord <= 1) return MATCH_QUALITY.oneTypo - penalty;
   if (word.text.length < MIN_LENGTH_FOR_PREFIX_TYPO) return 0;
+  if (toWord === 2 && isTypoWithCaseEnding(spelling, termSpelling)) {
+    return MATCH_QUALITY.inflectedWithTypo - penalty;
+  }
   if (word.isPrefixAllowed && toPrefix === 1) return MATCH_QUALITY.prefixWithTypo - penalty;
-  // A different final vowel is a case ending, not a second typo.
-  const isEndingDifferent = /[aeiou]$/.test(spelling) && !termSpelling.endsWith(spelling.slice(-1));
-  const allowsTwoTypos = word.text.length >= MIN_LENGTH_FOR_TWO_TYPOS - Number(isEndingDifferent);
-  return toWord === 2 && allowsTwoTypos ? MATCH_QUALITY.twoTypos - penalty : 0;
+  return toWord === 2 && word.text.length >= MIN_LENGTH_FOR_TWO_TYPOS
+    ? MATCH_QUALITY.twoTypos - penalty
+    : 0;
 }
 
 /** True for an adjective made from the word: čokolada and čokoladni. */

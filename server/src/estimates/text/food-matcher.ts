@@ -13,7 +13,7 @@ import {
   type RankedFood,
   type Token,
 } from '@tanjir/food-core';
-import { hasAdjectiveForm, isModifier } from './text-vocabulary.js';
+import { BRAND_WORDS, hasAdjectiveForm, isModifier } from './text-vocabulary.js';
 
 export interface FoodMatch extends RankedFood {
   food: Food;
@@ -22,8 +22,8 @@ export interface FoodMatch extends RankedFood {
 export interface MatchResult {
   /** The best food that has every significant word, or null. */
   completeMatch: FoodMatch | null;
-  /** The best food that lacks at most modifiers and adjectives, or null. */
-  closestMatch: FoodMatch | null;
+  /** The foods that lack at most modifiers, brands and adjectives, best first. */
+  plausibleMatches: FoodMatch[];
   /** Every candidate, best first, including those that are not safe to choose. */
   rankedFoods: Food[];
 }
@@ -36,22 +36,34 @@ const MIN_QUALITY = MATCH_QUALITY.prefixWithTypo;
 const MIN_NAME_COVERAGE = 0.3;
 export const MIN_CERTAIN_NAME_COVERAGE = 0.65;
 const OMITTED_ADJECTIVE_PENALTY = 20;
-/** Short words are one edit away from too many other foods. */
-const MIN_TYPO_WORD_LENGTH = 5;
+
+/** Without another word beside it, a short word is one edit away from too many foods. */
+function getMinTypoWordLength(quality: number, query: Query): number {
+  if (quality < MATCH_QUALITY.derived) return Infinity;
+  if (query.length > 1) return 0;
+  return quality === MATCH_QUALITY.oneTypo ? 5 : 6;
+}
 
 function removeUnsafeTypos(query: Query): void {
   for (const word of query) {
-    const isShortWord = word.text.length < MIN_TYPO_WORD_LENGTH;
     for (const [term, quality] of word.termQualities) {
-      const isUnsafe = quality < MATCH_QUALITY.derived || isShortWord;
+      const isUnsafe = word.text.length < getMinTypoWordLength(quality, query);
       if (quality <= MATCH_QUALITY.oneTypo && isUnsafe) word.termQualities.delete(term);
     }
   }
 }
 
+export function isComplete(match: RankedFood): boolean {
+  return match.missingWords.length === 0;
+}
+
 function canOmit(word: QueryWord, query: Query): boolean {
   const isLastWord = query.findLast((candidate) => !candidate.isOptional) === word;
-  return isModifier(word.text) || (hasAdjectiveForm(word.text) && !isLastWord);
+  return (
+    isModifier(word.text) ||
+    BRAND_WORDS.has(word.text) ||
+    (hasAdjectiveForm(word.text) && !isLastWord)
+  );
 }
 
 function isPlausible(match: RankedFood, query: Query): boolean {
@@ -103,8 +115,8 @@ function matchText(foodText: string, indexes: readonly MemoryIndex[]): MatchResu
     .filter((match) => isPlausible(match, query))
     .sort((a, b) => calculateSelectionScore(b, query) - calculateSelectionScore(a, query));
   return {
-    completeMatch: plausibleMatches.find((match) => match.missingWords.length === 0) ?? null,
-    closestMatch: plausibleMatches[0] ?? null,
+    completeMatch: plausibleMatches.find(isComplete) ?? null,
+    plausibleMatches,
     rankedFoods: matches.map((match) => match.food),
   };
 }

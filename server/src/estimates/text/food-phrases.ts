@@ -1,12 +1,19 @@
 import {
+  type CatalogFood,
   createWordSet,
+  type Food,
   getNormalizedWords,
   isFunctionWord,
   MATCH_QUALITY,
   PREPOSITIONS,
   type Token,
 } from '@tanjir/food-core';
-import { type FoodMatch, type FoodMatcher, MIN_CERTAIN_NAME_COVERAGE } from './food-matcher.js';
+import {
+  type FoodMatch,
+  type FoodMatcher,
+  isComplete,
+  MIN_CERTAIN_NAME_COVERAGE,
+} from './food-matcher.js';
 import { isModifier } from './text-vocabulary.js';
 
 /** The words for one food. */
@@ -23,6 +30,8 @@ const WITH_WORDS = createWordSet('sa s uz with');
 /** A food after one of these is an item of its own; anything else is a comment. */
 const LOCATION_WORDS = createWordSet('na u on in');
 const ORIGIN_WORDS = createWordSet('od of');
+const PURPOSE_WORDS = createWordSet('za for');
+const MIN_COMBINED_NAME_COVERAGE = 0.8;
 const MAX_PART_COUNT = 4;
 const MAX_NAME_WORD_COUNT = 3;
 const MAX_LIST_WORD_COUNT = 12;
@@ -58,12 +67,25 @@ function splitParts(words: readonly Token[]): Token[][] {
   return parts;
 }
 
-/** "Krompir i salata" is not "Krompir salata": a conjunction must be in the name or a complement. */
-function keepsConjunction(words: readonly Token[], match: FoodMatch): boolean {
-  const firstConnector = words.find(isConnector);
-  if (firstConnector === undefined || !AND_WORDS.has(firstConnector.text)) return true;
-  const nameWords = getNormalizedWords(`${match.food.nameLocal} ${match.food.name}`);
-  return match.nameCoverage === 1 && nameWords.includes(firstConnector.text);
+function hasNameWord(food: Food | CatalogFood, word: string): boolean {
+  const names = [food.nameLocal, food.name, ...('aliases' in food ? food.aliases : [])];
+  return getNormalizedWords(names.join(' ')).includes(word);
+}
+
+/** Ranking ignores connectors, so this checks that `words` are one food and not several. */
+function isOneFood(words: readonly Token[], match: FoodMatch, matchFood: FoodMatcher): boolean {
+  const { food, nameCoverage } = match;
+  const connectorIndex = words.findIndex(isConnector);
+  const connector = words[connectorIndex]?.text ?? '';
+  // "Jogurt sa medom" is two foods, although a packaged product has that name.
+  if (food.source !== 'custom' && food.barcode !== null && !match.isBrandMatched) return false;
+  // "Krompir i salata" and "krompir za salatu" are not "Krompir salata".
+  if (AND_WORDS.has(connector)) return nameCoverage === 1 && hasNameWord(food, connector);
+  if (PURPOSE_WORDS.has(connector)) return hasNameWord(food, connector);
+  // "Hleb sa puterom" must not add the jam of "Hleb sa puterom i džemom".
+  if (!WITH_WORDS.has(connector) || nameCoverage >= MIN_COMBINED_NAME_COVERAGE) return true;
+  const headFood = matchFood(words.slice(0, connectorIndex)).completeMatch?.food ?? food;
+  return headFood === food;
 }
 
 /** Splits foods that are listed with no separator: "burek jogurt". Returns null if any is unknown. */
@@ -81,7 +103,7 @@ function splitListedFoods(words: Token[], matchFood: FoodMatcher): FoodPhrase[] 
 }
 
 function matchSinglePart(words: Token[], matchFood: FoodMatcher): FoodPhrase[] {
-  const { completeMatch, closestMatch } = matchFood(words);
+  const { completeMatch, plausibleMatches } = matchFood(words);
   const canBeList = completeMatch === null && words.length <= MAX_LIST_WORD_COUNT;
   const listedFoods = canBeList ? splitListedFoods(words, matchFood) : null;
   const isCompound =
@@ -89,9 +111,8 @@ function matchSinglePart(words: Token[], matchFood: FoodMatcher): FoodPhrase[] {
     listedFoods.some((food) => food.words.some(({ text }) => COMPOUND_WORD_PATTERN.test(text)));
   if (listedFoods !== null && !isCompound) return listedFoods;
   const significantWords = words.filter((token) => !isModifier(token.text));
-  const match = closestMatch ?? matchFood(significantWords).closestMatch;
-  const isPartial = closestMatch === null || closestMatch.missingWords.length > 0;
-  return [{ words, match, isPartial }];
+  const match = plausibleMatches[0] ?? matchFood(significantWords).plausibleMatches[0] ?? null;
+  return [{ words, match, isPartial: match !== completeMatch }];
 }
 
 /** Returns the longest run of two or more `parts` that is the name of one food. */
@@ -101,13 +122,11 @@ function matchLongestName(
 ): { phrase: FoodPhrase; partCount: number } | null {
   for (let partCount = Math.min(MAX_PART_COUNT, parts.length); partCount > 1; partCount--) {
     const words = trimConnectors(parts.slice(0, partCount).flat());
-    const { completeMatch, closestMatch } = matchFood(words);
-    const match = completeMatch ?? closestMatch;
-    if (match === null || !keepsConjunction(words, match)) continue;
-    // "Jogurt sa medom" is two foods, although a packaged product has that name.
-    if (match.food.source !== 'custom' && match.food.barcode !== null && !match.isBrandMatched)
-      continue;
-    return { phrase: { words, match, isPartial: match !== completeMatch }, partCount };
+    const { completeMatch, plausibleMatches } = matchFood(words);
+    const candidates = completeMatch ? plausibleMatches.filter(isComplete) : plausibleMatches;
+    const match = candidates.find((candidate) => isOneFood(words, candidate, matchFood));
+    if (match !== undefined)
+      return { phrase: { words, match, isPartial: !isComplete(match) }, partCount };
   }
   return null;
 }
@@ -119,18 +138,21 @@ function startsNewFood(part: Token[], matchFood: FoodMatcher): boolean {
   return LOCATION_WORDS.has(connector) && matchFood(part.slice(1)).completeMatch !== null;
 }
 
-/** Adds words that no catalog name has. "Junetina od buta" is still beef, but "sok od X" is unknown. */
+/** Adds words that no name has. A purpose is harmless, but "brašno od badema" is another food. */
 function appendComment(phrase: FoodPhrase, part: Token[]): void {
   phrase.words.push(...part);
-  if (!ORIGIN_WORDS.has(part[0]?.text ?? '') || !hasFoodWord(part)) return;
-  phrase.isPartial = true;
-  const nameRoles = phrase.match?.document.phrases[0]?.roles ?? [];
-  if (phrase.match?.food.isRecipe === true || nameRoles.includes('complement')) phrase.match = null;
+  if (ORIGIN_WORDS.has(part[0]?.text ?? '') && hasFoodWord(part)) phrase.match = null;
 }
 
 /** Keeps "burek sa sirom" whole, and splits "hleb sa kajmakom" when no food has that name. */
-export function splitFoodPhrases(words: readonly Token[], matchFood: FoodMatcher): FoodPhrase[] {
+export function splitFoodPhrases(
+  words: readonly Token[],
+  matchFood: FoodMatcher,
+  isCounted = false,
+): FoodPhrase[] {
   const parts = splitParts(trimConnectors(words));
+  // The 2 in "2 eggs and bacon" counts eggs, not servings of "Bacon and eggs".
+  const isFirstPartSeparate = isCounted && AND_WORDS.has(parts[1]?.[0]?.text ?? '');
   const phrases: FoodPhrase[] = [];
   for (let index = 0; index < parts.length;) {
     const part = parts[index] ?? [];
@@ -140,7 +162,8 @@ export function splitFoodPhrases(words: readonly Token[], matchFood: FoodMatcher
       index += 1;
       continue;
     }
-    const longestName = matchLongestName(parts.slice(index), matchFood);
+    const longestName =
+      index === 0 && isFirstPartSeparate ? null : matchLongestName(parts.slice(index), matchFood);
     if (longestName !== null) phrases.push(longestName.phrase);
     else phrases.push(...matchSinglePart(trimConnectors(part), matchFood));
     index += longestName?.partCount ?? 1;

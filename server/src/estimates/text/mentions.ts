@@ -1,8 +1,8 @@
 import {
   type AmountReading,
   createWordSet,
-  hasMultiplicationSign,
   isFunctionWord,
+  isMetricAmount,
   MATCH_QUALITY,
   NEGATIONS,
   type ParsedAmount,
@@ -16,7 +16,8 @@ import { isModifier } from './text-vocabulary.js';
 /** The words for one or more foods, with the amount of the one that it stands next to. */
 export interface Mention {
   words: Token[];
-  amount: ParsedAmount | null;
+  /** Usually one; "2 jogurta od 180 g" has two. */
+  amounts: ParsedAmount[];
   amountTokens: Token[];
   /** The food that `amount` counts, when it is not the named one: "omlet od 3 jaja". */
   measuredWords: Token[] | null;
@@ -28,12 +29,11 @@ interface Chunk {
 }
 
 const NUMBER_PREFIXES = createWordSet('tip t br u in omega');
-const PER_ITEM_WORDS = createWordSet('od po each');
 const COMMENT_STARTS = createWordSet('za po for ili or');
 const ITEM_CONNECTORS = createWordSet('i and sa s uz with');
 
-function isMetric(amount: ParsedAmount): boolean {
-  return amount.unit === 'gram' || amount.unit === 'milliliter';
+function hasAmount(mention: Mention): boolean {
+  return mention.amounts.length > 0;
 }
 
 function isContent(token: Token): boolean {
@@ -47,7 +47,7 @@ function isPartOfName(
   matchFood: FoodMatcher,
 ): boolean {
   const previousWord = words.at(-1);
-  if (isMetric(reading.amount)) return false;
+  if (isMetricAmount(reading.amount)) return false;
   if (previousWord && NUMBER_PREFIXES.has(previousWord.text) && !reading.amount.unit) return true;
   if (reading.hasQuantity && (reading.amount.unit !== null || !previousWord)) return false;
   if (previousWord && !isContent(previousWord)) return false;
@@ -80,20 +80,9 @@ function splitChunks(tokens: Token[], matchFood: FoodMatcher): Chunk[] {
   return chunks;
 }
 
-/** Combines two amounts of one food: "2 jogurta od 180 g" multiplies, "2 jaja, 120 g" does not. */
-function addAmount(mention: Mention, amount: ParsedAmount, tokens: Token[]): void {
-  const previous = mention.amount;
+function addAmount(mention: Mention, amounts: readonly ParsedAmount[], tokens: Token[]): void {
+  mention.amounts.push(...amounts);
   mention.amountTokens.push(...tokens);
-  if (previous === null) {
-    mention.amount = amount;
-  } else if (!isMetric(previous) && (isMetric(amount) || previous.unit === null)) {
-    const isPerItem =
-      hasMultiplicationSign(mention.amountTokens) ||
-      amount.unit === 'milliliter' ||
-      !isMetric(amount) ||
-      [...mention.words.slice(-1), ...tokens].some((token) => PER_ITEM_WORDS.has(token.text));
-    mention.amount = { ...amount, quantity: amount.quantity * (isPerItem ? previous.quantity : 1) };
-  }
 }
 
 /** Decides whether the amount between two names belongs to the first: "piletina 200 g pirinač". */
@@ -107,11 +96,11 @@ function isAmountAfterName(chunks: Chunk[], index: number, matchFood: FoodMatche
   // An amount before a name puts it in the genitive, which is not an exact match.
   const isNominative =
     matchFood(nextWords.tokens).completeMatch?.lowestQuality === MATCH_QUALITY.exact;
-  return isNominative && amount?.amount != null && isMetric(amount.amount);
+  return isNominative && amount?.amount != null && isMetricAmount(amount.amount);
 }
 
 function createMention(words: Token[]): Mention {
-  return { words, amount: null, amountTokens: [], measuredWords: null };
+  return { words, amounts: [], amountTokens: [], measuredWords: null };
 }
 
 /** Returns a new mention when `words` start another food, otherwise adds them to `mention`. */
@@ -138,15 +127,18 @@ function groupChunks(chunks: Chunk[], matchFood: FoodMatcher): Mention[] {
       const nextChunk = chunks[index + 1];
       const isNameNext = nextChunk?.amount === null && nextChunk.tokens.slice(0, 1).some(isContent);
       const isIngredientCount = mention.words.at(-1)?.text === 'od' && amount.unit === null;
-      if (isNameNext && isIngredientCount && mention.amount?.unit == null) {
-        Object.assign(mention, { amount: null, measuredWords: [] });
-      } else if ((isNameNext && mention.amount) || !isAmountAfterName(chunks, index, matchFood)) {
+      if (isNameNext && isIngredientCount && mention.amounts[0]?.unit == null) {
+        Object.assign(mention, { amounts: [], measuredWords: [] });
+      } else if (
+        (isNameNext && hasAmount(mention)) ||
+        !isAmountAfterName(chunks, index, matchFood)
+      ) {
         nextMention = createMention([]);
       }
     }
     if (nextMention !== null) mentions.push(nextMention);
     mention = nextMention ?? mention;
-    if (amount !== null) addAmount(mention, amount, tokens);
+    if (amount !== null) addAmount(mention, [amount], tokens);
   }
   return mentions;
 }
@@ -161,20 +153,20 @@ function isQualifier(words: readonly Token[]): boolean {
   );
 }
 
-function mergeMention(target: Mention, source: Mention, words: Token[]): void {
-  target.words.push(...words);
-  if (source.amount !== null) addAmount(target, source.amount, source.amountTokens);
+function mergeMention(target: Mention, source: Mention): void {
+  target.words.push(...source.words);
+  addAmount(target, source.amounts, source.amountTokens);
 }
 
 /** Returns false when `note` is a food of its own: "kafa (2 kašičice šećera)". */
 function mergeNote(target: Mention, note: Mention, matchFood: FoodMatcher): boolean {
   const isNamePart = matchFood([...target.words, ...note.words]).completeMatch !== null;
-  if (isQualifier(note.words) || (isNamePart && note.amount === null)) {
-    mergeMention(target, note, note.words);
+  if (isQualifier(note.words) || (isNamePart && !hasAmount(note))) {
+    mergeMention(target, note);
     return true;
   }
   const startsWithConnector = ITEM_CONNECTORS.has(note.words[0]?.text ?? '');
-  return note.amount === null && !startsWithConnector;
+  return !hasAmount(note) && !startsWithConnector;
 }
 
 /** Pairs names with amounts, and joins a segment that has no food to the mention before it. */
@@ -188,14 +180,14 @@ export function findMentions(segments: readonly Segment[], matchFood: FoodMatche
         mentions.push(mention);
       } else if (segment.isNote) {
         if (!mergeNote(previous, mention, matchFood)) mentions.push(mention);
-      } else if (isPreviousNameless && mention.amount === null && !segment.startsLine) {
-        mergeMention(previous, mention, mention.words);
+      } else if (isPreviousNameless && !hasAmount(mention) && !segment.startsLine) {
+        mergeMention(previous, mention);
       } else if (
         index === 0 &&
         isQualifier(mention.words) &&
         !isOwnItem(mention, segment, previous)
       ) {
-        mergeMention(previous, mention, mention.words);
+        mergeMention(previous, mention);
       } else {
         mentions.push(mention);
       }
@@ -207,6 +199,6 @@ export function findMentions(segments: readonly Segment[], matchFood: FoodMatche
 /** "2 jaja, 1 kuvano" has two items, but "jaje, kuvano, 2 komada" has one. */
 function isOwnItem(mention: Mention, segment: Segment, previous: Mention): boolean {
   const hasWords = mention.words.some(isContent);
-  if (segment.startsLine) return hasWords || previous.amount !== null;
-  return hasWords && mention.amount !== null && previous.amount !== null;
+  if (segment.startsLine) return hasWords || hasAmount(previous);
+  return hasWords && hasAmount(mention) && hasAmount(previous);
 }

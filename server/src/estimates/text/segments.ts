@@ -1,5 +1,6 @@
 import {
   createWordSet,
+  isUnitWord,
   PREPOSITIONS,
   readAmount,
   type Token,
@@ -46,9 +47,8 @@ function measureNumericFiller(tokens: readonly Token[], index: number): number {
 
 function measureVagueAmount(tokens: readonly Token[], index: number): number {
   if (!VAGUE_AMOUNT_WORDS.has(getText(tokens, index))) return 0;
-  const unit = readAmount(tokens, index + 1);
-  if (unit !== null && !unit.hasQuantity) return unit.endIndex - index;
-  return getText(tokens, index + 1) === 'of' ? 2 : 1;
+  const length = isUnitWord(getText(tokens, index + 1)) ? 2 : 1;
+  return length + Number(getText(tokens, index + length) === 'of');
 }
 
 /** Returns how many tokens from `index` are filler, or 0. */
@@ -72,8 +72,7 @@ function isSeparator(tokens: readonly Token[], index: number): boolean {
   if (text !== '.') return SEPARATORS.has(text);
   // "200 gr. sira" and "2,8% m.m." continue after the point.
   const previousWord = getText(tokens, index - 1);
-  const isUnit = readAmount(tokens, index - 2)?.endIndex === index;
-  return previousWord.length > (isUnit ? MAX_ABBREVIATION_LENGTH : 1);
+  return previousWord.length > (isUnitWord(previousWord) ? MAX_ABBREVIATION_LENGTH : 1);
 }
 
 /** Returns the token count of "ili više", or of an alternative up to the end of its segment. */

@@ -4,7 +4,6 @@ import {
   BOUNDS,
   type CatalogFood,
   clampToRange,
-  convertAmount,
   type ConvertedAmount,
   createMemoryIndex,
   type Food,
@@ -17,6 +16,7 @@ import {
 } from '@tanjir/food-core';
 import { createFoodMatcher, type FoodMatcher, MIN_CERTAIN_NAME_COVERAGE } from './food-matcher.js';
 import { type FoodPhrase, splitFoodPhrases } from './food-phrases.js';
+import { estimateAmount, UNKNOWN_FOOD } from './item-amount.js';
 import { findMentions, type Mention } from './mentions.js';
 import { splitSegments } from './segments.js';
 
@@ -44,24 +44,18 @@ interface EstimateContext {
 
 const ALTERNATIVE_COUNT = 4;
 
-const UNKNOWN_FOOD = { portions: [] };
+const DISH_UNITS: ReadonlySet<unknown> = new Set(['plate', 'ladle']);
+const MAX_DISH_SCORE_GAP = 30;
 
-function convertItemAmount(amount: ParsedAmount, food: Food | null): ConvertedAmount {
-  const fallbackGrams = getUsualAmount(UNKNOWN_FOOD).grams * amount.quantity;
-  const fallback = { grams: fallbackGrams, portion: null, isApproximate: true };
-  return convertAmount(amount, food ?? UNKNOWN_FOOD) ?? fallback;
-}
-
-function estimateAmount(
+function estimateItemAmount(
   mention: Mention,
   food: Food | null,
   matchFood: FoodMatcher,
 ): ConvertedAmount | null {
-  if (mention.amount === null) return null;
-  if (mention.measuredWords === null) return convertItemAmount(mention.amount, food);
+  if (mention.measuredWords === null) return estimateAmount(mention, food);
   const measuredFood = splitFoodPhrases(mention.measuredWords, matchFood)[0]?.match?.food ?? null;
-  const { grams } = convertItemAmount(mention.amount, measuredFood);
-  return { grams, portion: null, isApproximate: true };
+  const amount = estimateAmount(mention, measuredFood);
+  return amount && { grams: amount.grams, portion: null, isApproximate: true };
 }
 
 function rateConfidence(
@@ -76,14 +70,30 @@ function rateConfidence(
   return isCertainFood && !amount.isApproximate ? 'high' : 'medium';
 }
 
+/** A plate or ladle of "boranija" is the cooked dish, not the vegetable. */
+function selectFood(
+  phrase: FoodPhrase,
+  amount: ParsedAmount | null,
+  matchFood: FoodMatcher,
+): Food | null {
+  const { match } = phrase;
+  if (match === null) return null;
+  const isServed = (food: Food): boolean => food.portions.some(({ unit }) => DISH_UNITS.has(unit));
+  if (!DISH_UNITS.has(amount?.unit) || isServed(match.food)) return match.food;
+  const dish = matchFood(phrase.words).plausibleMatches.find(
+    ({ food, score }) => isServed(food) && match.score - score <= MAX_DISH_SCORE_GAP,
+  );
+  return (dish ?? match).food;
+}
+
 /** `mention` is null when its amount belongs to another phrase. */
 function createItem(
   phrase: FoodPhrase,
   mention: Mention | null,
   context: EstimateContext,
 ): TextItem {
-  const food = phrase.match?.food ?? null;
-  const amount = mention && estimateAmount(mention, food, context.matchFood);
+  const food = selectFood(phrase, mention?.amounts[0] ?? null, context.matchFood);
+  const amount = mention && estimateItemAmount(mention, food, context.matchFood);
   const { grams, portion } = amount ?? getUsualAmount(food ?? UNKNOWN_FOOD);
   const amountTokens = [...(mention?.amountTokens ?? []), ...(mention?.measuredWords ?? [])];
   const sourceTokens = [...phrase.words, ...amountTokens].sort((a, b) => a.start - b.start);
@@ -102,12 +112,18 @@ function createItem(
 }
 
 function createItems(mention: Mention, context: EstimateContext): TextItem[] {
-  const phrases = splitFoodPhrases(mention.words, context.matchFood);
+  const phrases = splitFoodPhrases(
+    mention.words,
+    context.matchFood,
+    mention.amounts[0]?.unit === null,
+  );
+  // "Po 100 g sira i šunke" is 100 g of each.
+  const isAmountShared = mention.amountTokens[0]?.text === 'po';
   const amountStart = mention.amountTokens[0]?.start ?? 0;
   const precedingIndex = phrases.findLastIndex(({ words }) => (words[0]?.start ?? 0) < amountStart);
   const measuredIndex = Math.max(0, precedingIndex);
   return phrases.map((phrase, index) =>
-    createItem(phrase, index === measuredIndex ? mention : null, context),
+    createItem(phrase, isAmountShared || index === measuredIndex ? mention : null, context),
   );
 }
 

@@ -33,23 +33,34 @@ export const VAGUE_AMOUNT_WORDS = createWordSet(
 export const TIME_WORDS = createWordSet('h sat sata sati časova am pm');
 
 /** Brands of foods that the catalog lists generically. */
-const BRAND_WORDS = createWordSet(`
+export const BRAND_WORDS = createWordSet(`
   imlek moja kravica dukat meggle president balans zbregov vindija somboled carnex neoplanta
   zlatiborac yuhor gavrilović podravka argeta bambi štark nectar next lidl pilos maxi idea frikom
-  barilla dijamant polimark milka nestle
+  days barilla dijamant polimark milka nestle
 `);
 
-const PREPARATION_PATTERN =
-  /^(?:s|is|za|pro|o|tvrdo|meko)?(?:kuvan|kuhan|baren|pecen|przen|dinstan|pirjan|grilovan|tostiran|rostilj|zar|rern|pecnic|obran|nemasn)[a-z]{0,2}$|^(?:boiled|cooked|baked|roasted|fried|grilled|steamed|toasted|lean|light|finely)$/;
+const ADJECTIVE_ENDING = '(?:og|om|oj|ih|im|[aeiou])';
+const PREPARATION_BASES =
+  'kuvan|kuhan|baren|pecen|przen|dinstan|pirjan|grilovan|tostiran|obran|nemasn|protisnut|cijeden|ceden';
+const PREPARATION_PATTERN = new RegExp(
+  `^(?:s|is|za|pro|o|tvrdo|meko)?(?:${PREPARATION_BASES})${ADJECTIVE_ENDING}?$`,
+);
+const PREPARATION_WORDS = createWordSet(`
+  roštilja roštilju žaru žara rerne rerni pećnice pećnici pari tiganju tavi
+  boiled cooked baked roasted fried grilled steamed toasted lean light finely
+`);
 /** Endings of descriptive adjectives. Possessives (sojino, zmajevo) name another food and are absent. */
-const ADJECTIVE_PATTERN =
-  /^(?:bel|bijel|crn|zut|[a-z]{2,}(?:[^aeiou]n|an|en|[sc]k|ast|at|ut))(?:og|om|oj|ih|im|[aeiou])$/;
+const ADJECTIVE_PATTERN = new RegExp(
+  `^(?:bel|bijel|crn|zut|dupl|[a-z]{2,}(?:[^aeiou]n|an|en|[sc]k|ast|at|ut))${ADJECTIVE_ENDING}$`,
+);
 
-/** True for a word that cannot be a food on its own: "kuvano", "sitno", "imlek". */
+const ENGLISH_ADJECTIVES = createWordSet('red green yellow white black brown double mixed spicy');
+
+/** True for a word that cannot be a food on its own: "kuvano", "sitno". */
 export function isModifier(word: string): boolean {
-  return isDescriptor(word) || PREPARATION_PATTERN.test(word) || BRAND_WORDS.has(word);
+  return isDescriptor(word) || PREPARATION_WORDS.has(word) || PREPARATION_PATTERN.test(word);
 }
 
 export function hasAdjectiveForm(word: string): boolean {
-  return ADJECTIVE_PATTERN.test(word);
+  return ADJECTIVE_PATTERN.test(word) || ENGLISH_ADJECTIVES.has(word);
 }
