@@ -1,6 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { Amount, Food, InputMethod } from '@tanjir/food-core';
+import type { Amount, Food, InputMethod, Nutrition } from '@tanjir/food-core';
 import type { DiaryLocation, LogEntry } from '@/domain/records';
 
 /** Where chosen foods go: into the diary, or into the meal being built. */
@@ -14,6 +14,34 @@ export interface AddFoodParams {
   method: AddFoodMethod;
   /** A code that no source knew, kept for the food that the label will create. */
   barcode?: string;
+}
+
+/** How a food is logged once its amount is chosen. */
+export interface LoggingParams {
+  destination: Destination;
+  inputMethod: InputMethod;
+  estimateId?: string;
+}
+
+export type NutritionBasis = '100g' | '100ml';
+
+/** What was read from a nutrition label. */
+export interface LabelParams {
+  /** Per 100 g or 100 ml, as `basis` says; null for a value that could not be read. */
+  values: Record<keyof Nutrition, number | null>;
+  basis: NutritionBasis;
+  doubtfulFields: readonly (keyof Nutrition)[];
+  photoUri?: string;
+}
+
+export interface FoodFormParams {
+  /** A custom food to edit, or a product to save a corrected copy of. Omit it for a new food. */
+  food?: Food;
+  name?: string;
+  barcode?: string;
+  label?: LabelParams;
+  /** Continues to the Portion Picker after saving. */
+  logging?: LoggingParams;
 }
 
 // React Navigation requires type aliases, not interfaces, for route lists.
@@ -44,12 +72,9 @@ export type MainRoutes = LegalRoutes & {
   Credits: undefined;
   DeleteAccount: undefined;
   AddFood: AddFoodParams;
-  PortionPicker: {
-    destination: Destination;
-    food: Food;
-    amount: Amount;
-    inputMethod: InputMethod;
-  };
+  PortionPicker: LoggingParams & { food: Food; amount: Amount };
+  FoodForm: FoodFormParams;
+  MyFoods: undefined;
   QuickEntry: { destination: Destination; kcal: number };
   EntryEdit: { entry: LogEntry };
 };

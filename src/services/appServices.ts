@@ -37,6 +37,8 @@ export interface AppServices {
   databaseFiles: DatabaseFiles;
   secureStore: SecureStore;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Opens the app's page in the phone's settings. */
+  openSettings: () => Promise<void>;
   getCurrentTime: () => Date;
   createId: () => string;
   /** Absent unless a Sentry DSN is configured. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { NativeDatePicker } from '@/components/base/NativeDatePicker';
 import type { AppServices } from '../appServices';
@@ -11,6 +12,7 @@ export const deviceServices: Omit<AppServices, 'http' | 'billing'> = {
   databaseFiles,
   secureStore: SecureStore,
   DatePicker: NativeDatePicker,
+  openSettings,
   getCurrentTime: () => new Date(),
   createId: randomUUID,
 };
