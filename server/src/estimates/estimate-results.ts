@@ -9,7 +9,7 @@ import {
 } from '@tanjir/food-core';
 import type { EstimateItem, EstimateResult } from './estimates.schemas.js';
 import { countReadFields, LABEL_FIELDS, type LabelReading } from './label/label-reading.js';
-import type { PhotoClassification } from './photo-engine.js';
+import type { PhotoClassification } from './photo/photo-classifier.js';
 import type { TextItem } from './text/text-estimator.js';
 
 const LABEL_AMOUNT: Amount = { grams: 100, portion: null };

@@ -4,7 +4,7 @@ import { CATALOG } from '../catalog.module.js';
 import { createLabelResult, createPhotoResult } from '../estimate-results.js';
 import type { EstimateResult } from '../estimates.schemas.js';
 import type { LabelReader } from '../label/label-reader.js';
-import type { PhotoClassifier } from '../photo-engine.js';
+import type { PhotoClassifier } from '../photo/photo-classifier.js';
 
 export const LABEL_READER = Symbol('LABEL_READER');
 export const PHOTO_CLASSIFIER = Symbol('PHOTO_CLASSIFIER');

@@ -4,7 +4,7 @@ import { QUEUE_NAME } from './job-queue.js';
 
 const RECONNECT_DELAY_MS = 5000;
 
-/** Reports new jobs at once. pg-boss only polls, which remains the fallback. */
+/** Reports new jobs at once. While its connection is down, polling still finds them. */
 export class JobListener {
   private readonly logger = new Logger(JobListener.name);
   private client?: pg.Client;

@@ -13,7 +13,7 @@ import { adaptConnection, createJobQueue, type EstimateJobData, QUEUE_NAME } fro
 
 /** Lets a live worker record its own timeout before pg-boss presumes that it has crashed. */
 const EXPIRY_MARGIN_SECONDS = 2;
-const RETRY_LIMIT = 1;
+const RETRY_LIMIT = 2;
 
 interface ImageEstimate {
   id: string;

@@ -8,11 +8,6 @@ const MAX_BOX_COUNT = 25;
 /** A row name is wider than one letter and narrower than a sentence. */
 const ASPECT_RATIO = { min: 1.2, max: 14 };
 
-export function hasMacroNames(boxes: readonly TextBox[]): boolean {
-  const kinds = boxes.flatMap(({ text }) => findKeywords(text).map(({ kind }) => kind));
-  return (['fat', 'carbs', 'protein'] as const).every((kind) => kinds.includes(kind));
-}
-
 function canBeUnreadName({ text, width, height }: TextBox): boolean {
   const isNameShaped = width > height * ASPECT_RATIO.min && width < height * ASPECT_RATIO.max;
   return isNameShaped && !/\d[\d.,]|^\d/.test(text) && findKeywords(text).length === 0;

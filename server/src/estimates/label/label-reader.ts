@@ -1,8 +1,9 @@
-import { hasMacroNames, readCyrillicNames } from './cyrillic-names.js';
+import { readCyrillicNames } from './cyrillic-names.js';
 import { countReadFields, LABEL_FIELDS, type LabelReading } from './label-reading.js';
 import { createCyrillicRecognizer } from './ocr/cyrillic-recognizer.js';
 import { cropBox, decodeImage, enhanceContrast, type Raster } from './ocr/raster.js';
 import { createTextScanner, type ScanOptions } from './ocr/text-scanner.js';
+import { hasMacroNames } from './parser/keywords.js';
 import { parseLabel } from './parser/label-parser.js';
 import { findTableRegion } from './table-region.js';
 import type { OrientedBox, TextBox } from './text-box.js';
@@ -55,7 +56,7 @@ export async function createLabelReader(): Promise<LabelReader> {
   }
 
   return {
-    async readLabel(image, signal) {
+    async readLabel(image, signal): Promise<LabelReading> {
       const raster = await decodeImage(image);
       const boxes = await scanLabel(raster, {
         detectionSide: FIRST_DETECTION_SIDE,
@@ -75,7 +76,7 @@ export async function createLabelReader(): Promise<LabelReader> {
       }
       return reading;
     },
-    async close() {
+    async close(): Promise<void> {
       await Promise.all([scanner.close(), cyrillicRecognizer.close()]);
     },
   };

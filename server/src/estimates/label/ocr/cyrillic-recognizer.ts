@@ -28,7 +28,7 @@ async function startWorker(): Promise<Worker> {
 export async function createCyrillicRecognizer(): Promise<CyrillicRecognizer> {
   let worker = await startWorker();
   return {
-    async recognizeText(crop) {
+    async recognizeText(crop): Promise<string | null> {
       const image = await openRaster(crop).greyscale().normalise().png().toBuffer();
       let timer: NodeJS.Timeout | undefined;
       const timeout = new Promise<null>((resolve) => {
@@ -42,7 +42,7 @@ export async function createCyrillicRecognizer(): Promise<CyrillicRecognizer> {
       worker = await startWorker();
       return null;
     },
-    async close() {
+    async close(): Promise<void> {
       await worker.terminate();
     },
   };

@@ -30,7 +30,7 @@ export async function loadOnnxModel(path: string): Promise<OnnxModel> {
     interOpNumThreads: 1,
   });
   return {
-    async runModel(raster) {
+    async runModel(raster): Promise<Float32Array> {
       const shape = [1, CHANNEL_COUNT, raster.height, raster.width];
       const input = new Tensor('float32', convertToPlanarBgr(raster), shape);
       const [output] = Object.values(await session.run({ x: input }));

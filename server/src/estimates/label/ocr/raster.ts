@@ -63,7 +63,8 @@ export function cropBox(raster: Raster, box: OrientedBox, { width, height }: Siz
       const across = ((row + 0.5) / height - 0.5) * box.height + 4 * position ** 2 * box.sag;
       const x = Math.min(raster.width - 1, Math.max(0, box.x + along * cosine - across * sine));
       const y = Math.min(raster.height - 1, Math.max(0, box.y + along * sine + across * cosine));
-      const [weightX, weightY] = [x % 1, y % 1];
+      const weightX = x - Math.floor(x);
+      const weightY = y - Math.floor(y);
       for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
         const top = Math.floor(y) * rowLength + Math.floor(x) * CHANNEL_COUNT + channel;
         const bottom = top + rowLength;

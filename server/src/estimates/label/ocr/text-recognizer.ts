@@ -96,7 +96,7 @@ export async function createTextRecognizer(): Promise<TextRecognizer> {
   const alphabet = await readAlphabet();
   const model = await loadOnnxModel(modelPaths.recognitionPath);
   return {
-    async recognizeText(crop) {
+    async recognizeText(crop): Promise<RecognizedText> {
       const segments: RecognizedText[] = [];
       for (const segment of await splitLine(crop)) {
         segments.push(decodeSteps(await model.runModel(segment), alphabet));

@@ -8,7 +8,7 @@ import { createTextRecognizer, LINE_HEIGHT } from './text-recognizer.js';
 /** Bounds the time that a page of dense text takes. */
 const MAX_BOX_COUNT = 300;
 const ASPECT_RATIO = { min: 0.5, max: 100 };
-const ORIENTATION_SAMPLE = { boxCount: 4, maxAspectRatio: 8 };
+const ORIENTATION_SAMPLE = { boxCount: 4, maxAspectRatio: 8, decisiveMargin: 10 };
 
 const NUMBER_CELL = /^(?=.*\d)[^%k]{1,8}$/i;
 const REREAD_HORIZONTAL_SCALE = 1.6;
@@ -60,12 +60,13 @@ export async function createTextScanner(): Promise<TextScanner> {
       const width = Math.min(box.width, box.height * ORIENTATION_SAMPLE.maxAspectRatio);
       const sample = { ...box, width, sag: 0 };
       uprightMargin += (await scoreBox(sample)) - (await scoreBox(flipBox(sample)));
+      if (Math.abs(uprightMargin) > ORIENTATION_SAMPLE.decisiveMargin) break;
     }
     return uprightMargin < 0;
   }
 
   return {
-    async scanText(raster, { detectionSide, shouldDetectOrientation, signal }) {
+    async scanText(raster, { detectionSide, shouldDetectOrientation, signal }): Promise<TextBox[]> {
       const detectedBoxes = await detectBoxes(detectionModel, raster, detectionSide);
       const boxes = detectedBoxes.slice(0, MAX_BOX_COUNT);
       const shouldFlip = shouldDetectOrientation && (await isUpsideDown(raster, boxes));
@@ -76,7 +77,7 @@ export async function createTextScanner(): Promise<TextScanner> {
       }
       return textBoxes;
     },
-    async rereadNumbers(raster, boxes) {
+    async rereadNumbers(raster, boxes): Promise<TextBox[]> {
       const textBoxes: TextBox[] = [];
       for (const box of boxes) {
         const crop = NUMBER_CELL.test(box.text) && cropLine(raster, box, REREAD_HORIZONTAL_SCALE);
@@ -84,7 +85,7 @@ export async function createTextScanner(): Promise<TextScanner> {
       }
       return textBoxes;
     },
-    async close() {
+    async close(): Promise<void> {
       await Promise.all([detectionModel.close(), recognizer.close()]);
     },
   };

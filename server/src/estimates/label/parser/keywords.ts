@@ -1,3 +1,4 @@
+import type { TextBox } from '../text-box.js';
 import { CYRILLIC_LOOKALIKES, ROW_KEYWORDS, type RowKind } from './vocabulary.js';
 
 /** A shorter keyword occurs inside unrelated words, so it must be a whole word. */
@@ -19,17 +20,18 @@ const KEYWORDS = (Object.entries(ROW_KEYWORDS) as [RowKind, string][]).flatMap((
   words.split(/\s+/).map((word) => ({ kind, word })),
 );
 
-function matchesLetter(keywordLetter: string, textLetter: string): boolean {
-  return keywordLetter === textLetter || !!CYRILLIC_LOOKALIKES[keywordLetter]?.includes(textLetter);
+function getMatchingLetters(keywordLetter: string): string {
+  return keywordLetter + (CYRILLIC_LOOKALIKES[keywordLetter] ?? '');
 }
 
 /** Returns, for each end position in `letters`, the least edit distance of a substring to `word`. */
 function calculateEndDistances(word: string, letters: string): number[] {
   let distances = new Array<number>(letters.length + 1).fill(0);
   for (let row = 0; row < word.length; row++) {
+    const matchingLetters = getMatchingLetters(word.charAt(row));
     const nextDistances = [row + 1];
     for (let column = 0; column < letters.length; column++) {
-      const substitution = matchesLetter(word.charAt(row), letters.charAt(column)) ? 0 : 1;
+      const substitution = matchingLetters.includes(letters.charAt(column)) ? 0 : 1;
       nextDistances.push(
         Math.min(
           (distances[column] ?? 0) + substitution,
@@ -48,7 +50,9 @@ function findWholeWords(text: string): ScoredMatch[] {
     KEYWORDS.filter(
       ({ word }) =>
         word.length === textWord.length &&
-        [...textWord].every((letter, index) => matchesLetter(word.charAt(index), letter)),
+        [...textWord].every((letter, index) =>
+          getMatchingLetters(word.charAt(index)).includes(letter),
+        ),
     ).map(({ kind, word }) => ({ kind, start, end: start + word.length, score: word.length })),
   );
 }
@@ -87,4 +91,9 @@ export function findKeywords(text: string): KeywordMatch[] {
     }
   }
   return matches.sort((first, second) => first.start - second.start);
+}
+
+export function hasMacroNames(boxes: readonly TextBox[]): boolean {
+  const kinds = boxes.flatMap(({ text }) => findKeywords(text).map(({ kind }) => kind));
+  return (['fat', 'carbs', 'protein'] as const).every((kind) => kinds.includes(kind));
 }
