@@ -35,9 +35,9 @@ function createFood(product: StoredProduct): Food {
   };
 }
 
-/** Returns a key that the package sizes of one product share. */
+/** Package sizes of one product share a key. Without a brand, kcal tells products apart. */
 function getProductKey({ nameLocal, brand, kcalPer100 }: StoredProduct): string {
-  return [normalizeText(nameLocal), normalizeText(brand ?? ''), Math.round(kcalPer100)].join('|');
+  return `${normalizeText(nameLocal)}|${brand === null ? kcalPer100 : normalizeText(brand)}`;
 }
 
 @Injectable()

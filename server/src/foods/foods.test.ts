@@ -27,7 +27,7 @@ await new ProductsRepository(testApp.database).upsertProducts([
   createProduct('Kefir popular', { isRegional: false, scanCount: 500 }),
   createProduct('Kefir regional, rare'),
   createProduct('Kefir regional, scanned', { scanCount: 3 }),
-  ...Array.from({ length: 3 }, () => createProduct('Smoki')),
+  ...[165, 170].map((kcalPer100) => createProduct('Smoki', { brand: 'Štark', kcalPer100 })),
   ...Array.from({ length: 25 }, (_, index) => createProduct(`Testenina ${index}`)),
 ]);
 
