@@ -6,6 +6,11 @@ export function useOwnFoods(): Food[] | undefined {
   return useLocalQuery(['ownFoods'], ({ foods }) => foods.getOwnFoods());
 }
 
+/** Returns the foods that the user created or corrected, newest first. */
+export function useCustomFoods(): Food[] | undefined {
+  return useOwnFoods()?.filter((food) => food.source === 'custom');
+}
+
 export function useFoods(ids: string[]): Food[] | undefined {
   return useLocalQuery(['foods', ids], ({ foods }) => foods.getFoods(ids));
 }

@@ -5,6 +5,8 @@ import { AddFoodScreen } from '@/screens/addFood/AddFoodScreen';
 import { EntryEditScreen } from '@/screens/entry/EntryEditScreen';
 import { QuickEntryScreen } from '@/screens/entry/QuickEntryScreen';
 import { PrivacyScreen, TermsScreen } from '@/screens/legal/LegalScreens';
+import { FoodFormScreen } from '@/screens/foodForm/FoodFormScreen';
+import { MyFoodsScreen } from '@/screens/foodForm/MyFoodsScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { PortionPickerScreen } from '@/screens/portion/PortionPickerScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
@@ -35,6 +37,7 @@ export function MainNavigator({ hasTarget }: { hasTarget: boolean }): ReactEleme
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="EditTargets" component={EditTargetsScreen} />
+        <Stack.Screen name="MyFoods" component={MyFoodsScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
@@ -43,6 +46,7 @@ export function MainNavigator({ hasTarget }: { hasTarget: boolean }): ReactEleme
         <Stack.Group screenOptions={options.sheet}>
           <Stack.Screen name="AddFood" component={AddFoodScreen} />
           <Stack.Screen name="PortionPicker" component={PortionPickerScreen} />
+          <Stack.Screen name="FoodForm" component={FoodFormScreen} />
           <Stack.Screen name="QuickEntry" component={QuickEntryScreen} />
           <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
         </Stack.Group>

@@ -9,6 +9,7 @@ import { MACROS, type Macro } from './macros';
 interface MacroFieldsProps<Values extends Record<Macro['field'], string>, Output> {
   control: Control<Values, unknown, Output>;
   placeholder?: string;
+  getWarning?: (field: Macro['field']) => string | undefined;
   onChange?: () => void;
 }
 
@@ -16,6 +17,7 @@ interface MacroFieldsProps<Values extends Record<Macro['field'], string>, Output
 export function MacroFields<Values extends Record<Macro['field'], string>, Output>({
   control,
   placeholder,
+  getWarning,
   onChange,
 }: MacroFieldsProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +33,7 @@ export function MacroFields<Values extends Record<Macro['field'], string>, Outpu
           inputMode="decimal"
           selectTextOnFocus
           placeholder={placeholder}
+          warning={getWarning?.(field)}
           onChangeText={onChange}
           style={layout.grow}
         />

@@ -76,7 +76,8 @@ export async function searchFoods(
   const probes = createTermProbes(query);
   const request = { probes, useCounts, limit: limit + EXTRA_CANDIDATE_COUNT };
   const catalogDocuments = (await findCandidates(connection, request)).filter(
-    (document) => !ownIndex.barcodes.has(document.barcode),
+    (document) =>
+      !ownIndex.barcodes.has(document.barcode) && !ownIndex.foodsById.has(document.foodId),
   );
   const candidates = [...ownIndex.findCandidates(request), ...catalogDocuments];
   const rankedDocuments = rankDocuments(query, candidates, useCounts).map((food) => food.document);

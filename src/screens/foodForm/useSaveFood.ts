@@ -1,0 +1,43 @@
+import { getUsualAmount, type Food } from '@tanjir/food-core';
+import { useTranslation } from 'react-i18next';
+import type { CustomFoodData } from '@/domain/records';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLocalMutation } from '@/hooks/useLocalData';
+import { useSingleFlight, type SingleFlight } from '@/hooks/useSingleFlight';
+import { useMainNavigation, type FoodFormParams } from '@/navigation/routes';
+import { playHaptic } from '@/services/device/haptics';
+import { showToast } from '@/store/toastStore';
+
+/** Saves the form's food once, calls `onSaved`, and leaves the form. */
+export function useSaveFood(
+  params: FoodFormParams,
+  onSaved: () => void,
+): SingleFlight<[CustomFoodData]> {
+  const { t } = useTranslation();
+  const { formatName } = useFormatter();
+  const navigation = useMainNavigation();
+
+  const saveFood = useLocalMutation(async ({ foods }, data: CustomFoodData) =>
+    params.food
+      ? foods.saveCustomFood(data, params.food.id)
+      : foods.addCustomFood({ ...data, illustration: await foods.suggestIllustration(data) }),
+  );
+
+  function continueWithFood(food: Food): void {
+    if (params.logging) {
+      // Returns to the Portion Picker that opened the form, or else replaces the form with one.
+      navigation.popTo('PortionPicker', { ...params.logging, food, amount: getUsualAmount(food) });
+    } else {
+      navigation.goBack();
+      showToast({ message: t('foodForm.saved', { name: formatName(food) }) });
+    }
+  }
+
+  return useSingleFlight(async (data: CustomFoodData) => {
+    const food = await saveFood.mutateAsync(data);
+    playHaptic('success');
+    onSaved();
+    continueWithFood(food);
+    return true;
+  });
+}
