@@ -1,5 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { type User, users } from '../account/account.tables.js';
 import { DATABASE, type Database } from '../database/database.js';
 import { sessions } from './auth.tables.js';
@@ -7,7 +7,16 @@ import type { RefreshClaims } from './token.service.js';
 
 @Injectable()
 export class SessionRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  /** Prepared, because it runs on every authenticated request. */
+  private readonly sessionQuery;
+
+  constructor(@Inject(DATABASE) private readonly database: Database) {
+    this.sessionQuery = database
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.id, sql.placeholder('sessionId')))
+      .prepare('find_session');
+  }
 
   async createSession(claims: RefreshClaims, expiresAt: Date): Promise<void> {
     await this.database.insert(sessions).values({
@@ -19,7 +28,7 @@ export class SessionRepository {
   }
 
   async hasSession(sessionId: string): Promise<boolean> {
-    return (await this.database.$count(sessions, eq(sessions.id, sessionId))) > 0;
+    return (await this.sessionQuery.execute({ sessionId })).length > 0;
   }
 
   /**

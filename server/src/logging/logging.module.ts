@@ -36,7 +36,11 @@ function createLoggerParams(config: Config, destination: DestinationStream): Par
     customErrorObject: (...[request, response, , fields]): object =>
       describeRequest(request, response, fields as { responseTime: number }),
     wrapSerializers: false,
-    serializers: { err: (error: unknown) => serializeError(error) },
+    serializers: {
+      req: () => undefined,
+      res: () => undefined,
+      err: (error: unknown) => serializeError(error),
+    },
     hooks: {
       // Pino copies an error's message into `msg` when the call has no message of its own.
       logMethod([subject, message = '', ...parameters], writeLog): void {

@@ -102,6 +102,14 @@ describe('a valid record is stored', () => {
     },
   );
 
+  it('with its time truncated to milliseconds', async () => {
+    const mutation = { ...createMutation('weight'), updatedAt: '9999-12-31T23:59:59.9999Z' };
+
+    const { changes } = await uploadMutations(user, [mutation]);
+
+    expect(changes.at(-1)?.updatedAt).toBe('9999-12-31T23:59:59.999Z');
+  });
+
   it('for the usual amount of every catalog food', () => {
     const { foods, products } = readCatalog(CATALOG_DIRECTORY);
 

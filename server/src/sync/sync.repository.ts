@@ -16,14 +16,6 @@ function convertRowToChange(row: typeof syncRecords.$inferSelect): Change {
   return { type, id, updatedAt: updatedAt.toISOString(), deviceId, data } as Change;
 }
 
-async function getLatestVersion(queries: Database | Transaction, userId: string): Promise<number> {
-  const [latest] = await queries
-    .select({ version: max(syncRecords.version) })
-    .from(syncRecords)
-    .where(eq(syncRecords.userId, userId));
-  return latest?.version ?? 0;
-}
-
 async function findChanges(
   transaction: Transaction,
   userId: string,
@@ -39,35 +31,52 @@ async function findChanges(
   return rows.map(convertRowToChange);
 }
 
+/** Assigns the user's next versions to `changes`. The caller must hold the lock on the user. */
 async function writeChanges(
   transaction: Transaction,
   userId: string,
   changes: Change[],
 ): Promise<void> {
-  const firstVersion = (await getLatestVersion(transaction, userId)) + 1;
-  const rows = changes.map((change, index) => ({
-    ...change,
-    userId,
-    version: firstVersion + index,
-    updatedAt: new Date(change.updatedAt),
-  }));
-  await transaction
-    .insert(syncRecords)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [syncRecords.id, syncRecords.userId],
-      set: {
-        version: sql`excluded.version`,
-        updatedAt: sql`excluded.updated_at`,
-        deviceId: sql`excluded.device_id`,
-        data: sql`excluded.data`,
-      },
-    });
+  await transaction.execute(sql`
+    insert into sync_records (user_id, id, type, version, updated_at, device_id, data)
+    select ${userId}, id, type, latest.version + position, updated_at, device_id, data
+    from rows from (
+        jsonb_to_recordset(${JSON.stringify(changes)})
+        as (id uuid, type text, "updatedAt" timestamptz, "deviceId" text, data jsonb)
+      ) with ordinality as change (id, type, updated_at, device_id, data, position),
+      (select coalesce(max(version), 0) as version from sync_records where user_id = ${userId}) as latest
+    on conflict (id, user_id) do update set
+      version = excluded.version,
+      updated_at = excluded.updated_at,
+      device_id = excluded.device_id,
+      data = excluded.data`);
 }
 
 @Injectable()
 export class SyncRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  // Prepared, because building a query costs more than running these.
+  private readonly latestVersionQuery;
+  private readonly pageQuery;
+
+  constructor(@Inject(DATABASE) private readonly database: Database) {
+    const isOwnedByUser = eq(syncRecords.userId, sql.placeholder('userId'));
+    const isInPage = between(
+      syncRecords.version,
+      sql.placeholder('firstVersion'),
+      sql.placeholder('lastVersion'),
+    );
+    this.latestVersionQuery = database
+      .select({ version: max(syncRecords.version) })
+      .from(syncRecords)
+      .where(isOwnedByUser)
+      .prepare('get_latest_version');
+    this.pageQuery = database
+      .select()
+      .from(syncRecords)
+      .where(and(isOwnedByUser, isInPage))
+      .orderBy(syncRecords.version)
+      .prepare('get_change_page');
+  }
 
   /** Returns undefined when the user no longer exists. */
   applyUploads(userId: string, uploads: Upload[]): Promise<UploadPlan | undefined> {
@@ -89,22 +98,18 @@ export class SyncRepository {
 
   /** A page is a range of versions, not a LIMIT, so that its cost is bounded under any query plan. */
   async getChangePage(userId: string, cursor: number): Promise<ChangePage> {
-    const latestCursor = await getLatestVersion(this.database, userId);
+    const [latest] = await this.latestVersionQuery.execute({ userId });
+    const latestCursor = latest?.version ?? 0;
     if (cursor === latestCursor) return { changes: [], cursor, latestCursor, hasMore: false };
 
     // A device is ahead of the server only after a database restore; it then downloads everything.
     const startCursor = cursor > latestCursor ? 0 : cursor;
     const endCursor = Math.min(startCursor + PAGE_SIZE, latestCursor);
-    const rows = await this.database
-      .select()
-      .from(syncRecords)
-      .where(
-        and(
-          eq(syncRecords.userId, userId),
-          between(syncRecords.version, startCursor + 1, endCursor),
-        ),
-      )
-      .orderBy(syncRecords.version);
+    const rows = await this.pageQuery.execute({
+      userId,
+      firstVersion: startCursor + 1,
+      lastVersion: endCursor,
+    });
     return {
       changes: rows.map(convertRowToChange),
       cursor: endCursor,

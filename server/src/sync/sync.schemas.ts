@@ -18,7 +18,10 @@ const clientIdSchema = z.string().regex(/^[\w.:-]{1,64}$/);
 
 const recordFieldsSchema = z.object({
   id: idSchema,
-  updatedAt: timestampSchema.refine((timestamp) => Date.parse(timestamp) >= 0),
+  updatedAt: timestampSchema
+    .refine((timestamp) => Date.parse(timestamp) >= 0)
+    // JavaScript truncates digits below a millisecond, whereas PostgreSQL would round them.
+    .overwrite((timestamp) => timestamp.replace(/(\.\d{3})\d+/, '$1')),
 });
 
 export const recordSchema = z.discriminatedUnion('type', [
