@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { createFeatureExtractor } from '../../src/estimates/photo/feature-extractor.js';
 import { NON_FOOD_CLASS } from '../../src/estimates/photo/photo-classes.js';
@@ -26,6 +27,7 @@ const photos = (await readPhotos(photoDirectory, extractFeatures)).filter(
   (photo) => photo.isOpenlyLicensed || !options['open-licence-only'],
 );
 const weights = trainWeights(photos);
+await mkdir(options.output, { recursive: true });
 await writePhotoWeights(options.output, weights);
 
 console.log(`Trained ${weights.classNames.length} classes on ${photos.length} photos.`);

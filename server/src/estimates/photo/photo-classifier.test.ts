@@ -5,15 +5,10 @@ import { afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { CATALOG_DIRECTORY } from '../../config/catalog-directory.js';
 import { createPhotoClassifier } from './photo-classifier.js';
 
-const BANANA_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="400">
-  <rect width="400" height="400" fill="white"/>
-  <path d="M60 110C70 290 260 340 360 210 250 260 130 220 85 105Z" fill="#f2d03b"/>
-  <path d="M70 120C100 260 250 300 355 213" fill="none" stroke="#d4ac22" stroke-width="6"/>
-  <path d="M72 110 66 75M352 216l12-8" stroke="#5c4a1e" stroke-width="18"/>
-</svg>`;
+const BANANA_PATH = join(import.meta.dirname, '../../../test/fixtures/banana.svg');
 
 function renderBanana() {
-  return sharp(Buffer.from(BANANA_SVG));
+  return sharp(BANANA_PATH);
 }
 
 function renderFlatColour(background) {
