@@ -1,15 +1,17 @@
-import { SLOTS } from '@tanjir/food-core';
+import { roundTo, SLOTS } from '@tanjir/food-core';
 import { deriveRecordId, type RecordWrite } from '@/database/recordStore';
 import { addDays, countDaysBetween, listDates, type LocalDate } from '@/domain/localDate';
 import type { DiaryLocation, FoodItem, Profile } from '@/domain/records';
 import { suggestTarget } from '@/domain/targets';
 import { createCatalogItem } from './sampleCatalog';
+import { createSampleMeals } from './sampleMeals';
 import { SAMPLE_MENUS } from './sampleMenus';
 
 const DIARY_DAY_COUNT = 90;
 /** Days without entries, counted back from today. */
 const UNLOGGED_DAY_OFFSETS = [12, 44, 45, 71];
 const START_WEIGHT_KG = 84;
+const DAILY_LOSS_KG = 0.05;
 const PROFILE: Profile = {
   sex: 'm',
   birthYear: 1990,
@@ -50,7 +52,16 @@ function createDayRecords(userId: string, date: LocalDate, isToday: boolean): Re
   });
 }
 
-/** Returns the subscriber's profile, target and 90 days of diary that end on `today`. */
+/** A slow loss with daily swings of water weight, weighed on two days out of three. */
+function createWeightRecords(userId: string, dates: LocalDate[]): RecordWrite[] {
+  return dates.flatMap((date, index) => {
+    if (index % 3 === 0) return [];
+    const kg = roundTo(START_WEIGHT_KG - index * DAILY_LOSS_KG + 0.3 * Math.sin(index * 1.7), 1);
+    return { type: 'weight', id: deriveRecordId(userId, 'weight', date), data: { date, kg } };
+  });
+}
+
+/** Returns the subscriber's profile, target, meals, weights and 90 days of diary that end on `today`. */
 export function createSampleRecords(userId: string, today: LocalDate): RecordWrite[] {
   const firstDate = addDays(today, 1 - DIARY_DAY_COUNT);
   const loggedDates = listDates(firstDate, DIARY_DAY_COUNT).filter(
@@ -60,6 +71,8 @@ export function createSampleRecords(userId: string, today: LocalDate): RecordWri
     { type: 'profile', id: deriveRecordId(userId, 'profile'), data: PROFILE },
     { type: 'bestStreak', id: deriveRecordId(userId, 'bestStreak'), data: { dayCount: 31 } },
     createTargetRecord(userId, firstDate),
+    ...createSampleMeals(userId),
+    ...createWeightRecords(userId, listDates(firstDate, DIARY_DAY_COUNT)),
     ...loggedDates.flatMap((date) => createDayRecords(userId, date, date === today)),
   ];
 }

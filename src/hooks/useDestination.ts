@@ -3,6 +3,7 @@ import { pickFoodItem } from '@/domain/foodItem';
 import type { LoggedItem } from '@/domain/records';
 import { useMainNavigation, type Destination } from '@/navigation/routes';
 import { selectDate } from '@/store/dayStore';
+import { EMPTY_MEAL_DRAFT } from '@/store/mealDraft';
 import { useAccount } from './useAccount';
 import { useAdditionToast, useLogItems, type Addition } from './useLogItems';
 import { useSingleFlight } from './useSingleFlight';
@@ -27,10 +28,9 @@ export function useDestination(destination: Destination): DestinationActions {
   const showAdditionToast = useAdditionToast();
 
   function addToMealDraft(items: LoggedItem[]): Addition {
-    const { meal } = drafts.getState();
-    drafts.setState({
-      meal: { ...meal, items: [...(meal?.items ?? []), ...items.map(pickFoodItem)] },
-    });
+    const { meal = EMPTY_MEAL_DRAFT } = drafts.getState();
+    const mealItems = [...meal.items, ...items.map(pickFoodItem)];
+    drafts.setState({ meal: { ...meal, items: mealItems, isEdited: true } });
     return { items, undo: () => drafts.setState({ meal }) };
   }
 
@@ -42,7 +42,8 @@ export function useDestination(destination: Destination): DestinationActions {
   }
 
   function close(): void {
-    navigation.popTo('Tabs');
+    if (destination.kind === 'meal') navigation.popTo('MealBuilder', {}, { merge: true });
+    else navigation.popTo('Tabs');
   }
 
   const submission = useSingleFlight(async (items: LoggedItem[]) => {

@@ -1,16 +1,28 @@
 import type { Slot } from '@tanjir/food-core';
+import { loadDay, loadProgress, type Day, type Progress } from '@/database/screenData';
 import type { Streak } from '@/database/streakRepository';
 import { summarizeHistory, type FoodHistory } from '@/domain/foodHistory';
 import type { LocalDate } from '@/domain/localDate';
-import type { DayTotals, LogEntry, Target } from '@/domain/records';
+import type { DayTotals, Target } from '@/domain/records';
 import { useDayStore } from '@/store/dayStore';
 import { useLocalQuery } from './useLocalData';
 
 /** About two months of an ordinary diary. */
 const HISTORY_ENTRY_COUNT = 600;
 
-export function useEntries(date: LocalDate): LogEntry[] | undefined {
-  return useLocalQuery(['entries', date], ({ diary }) => diary.getEntries(date));
+export function useDay(date: LocalDate): Day | undefined {
+  return useLocalQuery(['day', date], (repositories) => loadDay(repositories, date), {
+    keepsPreviousData: true,
+  });
+}
+
+export function useProgress(dayCount: number): Progress | undefined {
+  const today = useDayStore((state) => state.today);
+  return useLocalQuery(
+    ['progress', today, dayCount],
+    (repositories) => loadProgress(repositories, today, dayCount),
+    { keepsPreviousData: true },
+  );
 }
 
 export function useDayTotals(startDate: LocalDate, endDate: LocalDate): DayTotals[] | undefined {

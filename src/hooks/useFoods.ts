@@ -1,4 +1,5 @@
-import type { Food } from '@tanjir/food-core';
+import type { Food, Portion } from '@tanjir/food-core';
+import type { FoodItem } from '@/domain/records';
 import { useLocalQuery } from './useLocalData';
 
 /** Returns the user's custom foods and cached products. */
@@ -13,4 +14,10 @@ export function useCustomFoods(): Food[] | undefined {
 
 export function useFoods(ids: string[]): Food[] | undefined {
   return useLocalQuery(['foods', ids], ({ foods }) => foods.getFoods(ids));
+}
+
+/** Returns the portions of the item's food, or its own portion when that food no longer exists. */
+export function useItemPortions({ foodId, portion }: FoodItem): Portion[] {
+  const foods = useFoods(foodId ? [foodId] : []);
+  return foods?.[0]?.portions ?? (portion ? [portion] : []);
 }

@@ -1,5 +1,6 @@
 import { roundTo, type Amount, type Nutrition, type Portion } from '@tanjir/food-core';
 import { countDaysBetween, getWeekdayIndex, type LocalDate } from '@/domain/localDate';
+import type { FoodItem } from '@/domain/records';
 import { i18n } from './index';
 import { LANGUAGE_LOCALES, type Language } from './languages';
 
@@ -18,6 +19,8 @@ export interface Formatter {
   formatPortionLabel: (portion: Portion, quantity?: number) => string;
   /** "2 kriške · 60 g" */
   formatAmount: (amount: Amount) => string;
+  /** The item's amount, or its macros when it has no weight. */
+  formatItemAmount: (item: FoodItem) => string;
   formatName: (food: { name: string; nameLocal: string }) => string;
   formatWeekday: (date: LocalDate) => string;
   /** "13. januar", with the year when it differs from that of `today`. */
@@ -90,6 +93,14 @@ export function createFormatter(language: Language): Formatter {
     return `${portion.plurals ? `${count} ` : multiplier}${label} · ${formatGrams(grams)}`;
   }
 
+  function formatMacros({ proteinG, carbsG, fatG }: Nutrition): string {
+    return t('common.macroLine', {
+      protein: formatNumber(proteinG, 1),
+      carbs: formatNumber(carbsG, 1),
+      fat: formatNumber(fatG, 1),
+    });
+  }
+
   return {
     ...createDateFormatter(language),
     formatNumber,
@@ -98,12 +109,9 @@ export function createFormatter(language: Language): Formatter {
     formatAmount,
     formatInput: (value) => inputFormat.format(value),
     formatKcal: (kcal) => `${formatNumber(kcal)}\u00a0kcal`,
-    formatMacros: ({ proteinG, carbsG, fatG }) =>
-      t('common.macroLine', {
-        protein: formatNumber(proteinG, 1),
-        carbs: formatNumber(carbsG, 1),
-        fat: formatNumber(fatG, 1),
-      }),
+    formatMacros,
+    formatItemAmount: (item) =>
+      item.grams === null ? formatMacros(item) : formatAmount({ ...item, grams: item.grams }),
     formatName: (food) => (language === 'sr' ? food.nameLocal : food.name),
   };
 }

@@ -7,8 +7,10 @@ import { QuickEntryScreen } from '@/screens/entry/QuickEntryScreen';
 import { PrivacyScreen, TermsScreen } from '@/screens/legal/LegalScreens';
 import { FoodFormScreen } from '@/screens/foodForm/FoodFormScreen';
 import { MyFoodsScreen } from '@/screens/foodForm/MyFoodsScreen';
+import { MealBuilderScreen } from '@/screens/meals/MealBuilderScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { PortionPickerScreen } from '@/screens/portion/PortionPickerScreen';
+import { WeightsScreen } from '@/screens/progress/WeightsScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { SyncScreen } from '@/screens/sync/SyncScreen';
@@ -38,6 +40,7 @@ export function MainNavigator({ hasTarget }: { hasTarget: boolean }): ReactEleme
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="EditTargets" component={EditTargetsScreen} />
         <Stack.Screen name="MyFoods" component={MyFoodsScreen} />
+        <Stack.Screen name="Weights" component={WeightsScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
@@ -47,6 +50,7 @@ export function MainNavigator({ hasTarget }: { hasTarget: boolean }): ReactEleme
           <Stack.Screen name="AddFood" component={AddFoodScreen} />
           <Stack.Screen name="PortionPicker" component={PortionPickerScreen} />
           <Stack.Screen name="FoodForm" component={FoodFormScreen} />
+          <Stack.Screen name="MealBuilder" component={MealBuilderScreen} />
           <Stack.Screen name="QuickEntry" component={QuickEntryScreen} />
           <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
         </Stack.Group>

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { getSlotAt } from '@/domain/localDate';
 import { playHaptic } from '@/services/device/haptics';
 import { useDayStore } from '@/store/dayStore';
-import { createThemedStyles, layout, RADII, SPACING } from '@/theme';
+import { createThemedStyles, layout, RADII, SPACING, useTheme } from '@/theme';
 import { useOpenAddFood } from './entitlementGate';
 import type { TabRoutes } from './routes';
 
@@ -45,9 +46,16 @@ function ScanButton({ isOnToday }: { isOnToday: boolean }): ReactElement {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
 
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom, SPACING.md) }]}>
+    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      {/* Fades out the content that scrolls under the bar. */}
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.45]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -86,10 +94,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.lg,
     flexDirection: 'row',
     gap: SPACING.sm,
+  },
+  fade: {
+    position: 'absolute',
+    top: -SPACING.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
   },
   bar: {
     flex: 1,

@@ -75,6 +75,9 @@ export type MainRoutes = LegalRoutes & {
   PortionPicker: LoggingParams & { food: Food; amount: Amount };
   FoodForm: FoodFormParams;
   MyFoods: undefined;
+  /** With a destination, saving continues to My Meals there. */
+  MealBuilder: { destination?: Destination };
+  Weights: undefined;
   QuickEntry: { destination: Destination; kcal: number };
   EntryEdit: { entry: LogEntry };
 };

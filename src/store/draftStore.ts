@@ -1,11 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { FoodItem } from '@/domain/records';
-
-export interface MealDraft {
-  items: FoodItem[];
-}
+import type { MealDraft } from './mealDraft';
 
 /** Unfinished input that survives leaving its screen and restarting the app. */
 export interface Drafts {

@@ -14,6 +14,8 @@ const lightColors = {
   /** Primary as text; it keeps a contrast of 4.5 on the tint. */
   primaryText: '#1D4ED8',
   primaryTint: '#E4EEFE',
+  /** The secondary marks of a chart. */
+  primarySoft: '#8AB8FA',
   /** A filled primary surface under `onAccent` text. */
   accent: '#2563EB',
   onAccent: '#FFFFFF',
@@ -53,6 +55,7 @@ const darkColors: Colors = {
   primary: '#60A5FA',
   primaryText: '#60A5FA',
   primaryTint: '#1B2740',
+  primarySoft: '#3A67B8',
   protein: '#FB7185',
   carbs: '#FBBF24',
   fat: '#A78BFA',

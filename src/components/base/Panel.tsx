@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,10 +10,17 @@ import { IconButton } from './IconButton';
 interface PanelProps {
   title: string;
   onClose: () => void;
+  /** Stays visible above the keyboard while the content scrolls. */
+  footer?: ReactNode;
 }
 
 /** A short menu, form or confirmation at the bottom of the screen; open while it is mounted. */
-export function Panel({ title, onClose, children }: PropsWithChildren<PanelProps>): ReactElement {
+export function Panel({
+  title,
+  onClose,
+  footer,
+  children,
+}: PropsWithChildren<PanelProps>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -47,6 +54,7 @@ export function Panel({ title, onClose, children }: PropsWithChildren<PanelProps
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -62,5 +70,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));

@@ -39,5 +39,5 @@ export function Screen({ title, headerAction, ...pageProps }: ScreenProps): Reac
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: SPACING.sm, paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  header: { paddingVertical: SPACING.sm, paddingLeft: SPACING.xs, paddingRight: SPACING.lg },
 });

@@ -6,6 +6,7 @@ import { useDestination } from '@/hooks/useDestination';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Addition } from '@/hooks/useLogItems';
 import { ADD_FOOD_METHODS, type AddFoodMethod, type MainScreenProps } from '@/navigation/routes';
+import { MyMealsTab } from '@/screens/meals/MyMealsTab';
 import { AdditionFooter } from './AdditionFooter';
 import type { MethodTabProps } from './methodTabProps';
 import { MethodTabs } from './MethodTabs';
@@ -17,7 +18,7 @@ const METHOD_TABS: Record<AddFoodMethod, ComponentType<MethodTabProps>> = {
   photo: SearchTab,
   label: SearchTab,
   text: SearchTab,
-  meal: SearchTab,
+  meal: MyMealsTab,
 };
 
 const INGREDIENT_METHODS: AddFoodMethod[] = ['search', 'barcode', 'label'];

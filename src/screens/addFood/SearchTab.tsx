@@ -9,6 +9,7 @@ import { createFoodItem } from '@/domain/foodItem';
 import { parseKcalInput } from '@/domain/numberInput';
 import { useFoodHistory } from '@/hooks/useDiary';
 import { useMainNavigation } from '@/navigation/routes';
+import { MealSearchResults } from '@/screens/meals/MealSearchResults';
 import type { MethodTabProps } from './methodTabProps';
 import { QuickKcalCard } from './QuickKcalCard';
 
@@ -54,7 +55,11 @@ export function SearchTab(props: MethodTabProps): ReactElement {
           onSelect={openPortionPicker}
           onQuickAdd={addFood}
           header={
-            quickKcal === null ? null : <QuickKcalCard destination={destination} kcal={quickKcal} />
+            quickKcal === null ? (
+              <MealSearchResults text={text} destination={destination} onQuickAdd={onQuickAdd} />
+            ) : (
+              <QuickKcalCard destination={destination} kcal={quickKcal} />
+            )
           }
           emptyState={
             quickKcal === null ? (

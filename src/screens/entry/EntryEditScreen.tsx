@@ -9,7 +9,7 @@ import { NutritionCard } from '@/components/food/NutritionCard';
 import { changeItemAmount, getItemAmount } from '@/domain/foodItem';
 import type { FoodItem, LogEntry } from '@/domain/records';
 import { useAmountInput } from '@/hooks/useAmountInput';
-import { useFoods } from '@/hooks/useFoods';
+import { useItemPortions } from '@/hooks/useFoods';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalMutation } from '@/hooks/useLocalData';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -87,10 +87,9 @@ function EntrySheet({ entry, onSubmit, isInvalid, children }: EntrySheetProps): 
 }
 
 function WeighedEntrySheet({ entry, amount }: { entry: LogEntry; amount: Amount }): ReactElement {
-  const foods = useFoods(entry.foodId ? [entry.foodId] : []);
+  const portions = useItemPortions(entry);
   const input = useAmountInput(amount);
   const item = input.amount && changeItemAmount(entry, input.amount);
-  const portions = foods?.[0]?.portions ?? (amount.portion ? [amount.portion] : []);
 
   return (
     <EntrySheet entry={entry} isInvalid={!item} onSubmit={(save) => item && save(item)}>

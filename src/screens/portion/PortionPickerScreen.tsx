@@ -11,6 +11,7 @@ import { useDestination } from '@/hooks/useDestination';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MainScreenProps } from '@/navigation/routes';
 import { FavoriteButton } from './FavoriteButton';
+import { RecipeCard } from './RecipeCard';
 import { SourceNote } from './SourceNote';
 import { useRemainingNote } from './useRemainingNote';
 
@@ -56,6 +57,7 @@ export function PortionPickerScreen({
       </FoodHeader>
       <NutritionCard nutrition={item} note={remainingNote} />
       <AmountEditor input={input} portions={food.portions} />
+      {food.isRecipe && <RecipeCard food={food} destination={destination} />}
       <SourceNote provenance={food.provenance} />
     </Sheet>
   );

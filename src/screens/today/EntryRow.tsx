@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/base';
 import { FoodRow } from '@/components/food/FoodRow';
-import { getItemAmount } from '@/domain/foodItem';
 import type { LogEntry } from '@/domain/records';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
@@ -19,12 +18,11 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useMainNavigation();
-  const { formatName, formatAmount, formatMacros, formatNumber, formatKcal } = useFormatter();
+  const { formatName, formatItemAmount, formatNumber, formatKcal } = useFormatter();
   const deleteRecords = useUndoableDelete();
   const isDragging = useRef(false);
   const name = formatName(entry);
-  const amount = getItemAmount(entry);
-  const description = amount ? formatAmount(amount) : formatMacros(entry);
+  const description = formatItemAmount(entry);
 
   function deleteEntry(): void {
     deleteRecords({ ids: [entry.id], message: t('common.deleted', { name }) });

@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, ListGroup, ListRow, Panel } from '@/components/base';
 import { LocationFields } from '@/components/food/LocationFields';
+import { pickFoodItem } from '@/domain/foodItem';
 import { addDays } from '@/domain/localDate';
 import type { DiaryLocation, LogEntry } from '@/domain/records';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
+import { useOpenMealBuilder } from '@/screens/meals/useOpenMealBuilder';
 import { useDayStore } from '@/store/dayStore';
 import { useCopyEntries } from './useCopyEntries';
 
@@ -18,6 +20,7 @@ export function SlotMenu({ location, entries }: SlotMenuProps): ReactElement {
   const { t } = useTranslation();
   const today = useDayStore((state) => state.today);
   const copyEntries = useCopyEntries();
+  const openMealBuilder = useOpenMealBuilder();
   const deleteRecords = useUndoableDelete();
   const [isOpen, setIsOpen] = useState(false);
   const [copyLocation, setCopyLocation] = useState<DiaryLocation | null>(null);
@@ -35,6 +38,11 @@ export function SlotMenu({ location, entries }: SlotMenuProps): ReactElement {
   function finishCopy(targetLocation: DiaryLocation): void {
     closeMenu();
     void copyEntries(entries, targetLocation);
+  }
+
+  function saveAsMeal(): void {
+    closeMenu();
+    openMealBuilder({ items: entries.map(pickFoodItem) });
   }
 
   function deleteAll(): void {
@@ -60,6 +68,11 @@ export function SlotMenu({ location, entries }: SlotMenuProps): ReactElement {
           ) : (
             <ListGroup>
               <ListRow icon="copy-outline" label={t('today.copyMeal')} onPress={startCopy} />
+              <ListRow
+                icon="bookmark-outline"
+                label={t('meals.saveSection')}
+                onPress={saveAsMeal}
+              />
               <ListRow
                 icon="trash-outline"
                 label={t('today.deleteAll')}

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Skeleton, SkeletonRows, TabScreen } from '@/components/base';
 import { MACROS } from '@/components/food/macros';
-import { addDays, type LocalDate } from '@/domain/localDate';
+import type { LocalDate } from '@/domain/localDate';
 import type { LogEntry, Target } from '@/domain/records';
 import { findTargetOn } from '@/domain/targets';
-import { useTargets } from '@/hooks/useDiary';
-import { useLocalQuery } from '@/hooks/useLocalData';
+import { useDay, useTargets } from '@/hooks/useDiary';
 import { useDayStore } from '@/store/dayStore';
 import { layout, RADII } from '@/theme';
 import { DayHeader } from './DayHeader';
@@ -17,26 +16,14 @@ import { MealSection } from './MealSection';
 import { NextStepCard } from './NextStepCard';
 import { WeekStrip } from './WeekStrip';
 
-interface Day {
+interface DayContentProps {
   date: LocalDate;
   entries: LogEntry[];
   previousEntries: LogEntry[];
+  target: Target | null;
 }
 
-function useDay(date: LocalDate): Day | undefined {
-  return useLocalQuery(
-    ['day', date],
-    async ({ diary }) => ({
-      date,
-      entries: await diary.getEntries(date),
-      previousEntries: await diary.getEntries(addDays(date, -1)),
-    }),
-    { keepsPreviousData: true },
-  );
-}
-
-function DayContent({ day, target }: { day: Day; target: Target | null }): ReactElement {
-  const { date, entries, previousEntries } = day;
+function DayContent({ date, entries, previousEntries, target }: DayContentProps): ReactElement {
   const totals = sumNutrition(entries);
 
   return (
@@ -74,7 +61,7 @@ export function TodayScreen(): ReactElement {
       <DayHeader />
       <WeekStrip targets={targets ?? []} />
       {day && targets ? (
-        <DayContent day={day} target={findTargetOn(targets, day.date)} />
+        <DayContent {...day} target={findTargetOn(targets, day.date)} />
       ) : (
         <>
           <Skeleton height={176} radius={RADII.summary} />

@@ -69,7 +69,13 @@ export function WeekStrip({ targets }: { targets: readonly Target[] }): ReactEle
             <AppText variant="tab" color={date === today ? 'primaryText' : 'textSecondary'}>
               {formatWeekday(date).charAt(0)}
             </AppText>
-            <ProgressRing progress={getProgress(date)} size={34} strokeWidth={3} color="primary">
+            <ProgressRing
+              progress={getProgress(date)}
+              size={34}
+              strokeWidth={3}
+              color="primary"
+              trackColor={date === selectedDate ? 'card' : 'track'}
+            >
               <AppText
                 variant="label"
                 color={date > today ? 'textSecondary' : 'text'}
