@@ -22,7 +22,10 @@ const FAULT_INTERVAL_MS = 6000;
 const OUTAGE_MS = 2000;
 const SCENARIO_TIMEOUT_MS = 5 * 60_000;
 
-type Fault = [description: string, injectFault: () => Promise<void>];
+interface Fault {
+  description: string;
+  injectFault: () => Promise<void>;
+}
 
 async function restartPostgres(
   cluster: PostgresCluster,
@@ -34,7 +37,7 @@ async function restartPostgres(
 }
 
 async function injectFaults(faults: Fault[]): Promise<void> {
-  for (const [description, injectFault] of faults) {
+  for (const { description, injectFault } of faults) {
     await sleep(FAULT_INTERVAL_MS);
     console.log(description);
     await injectFault();
@@ -83,10 +86,19 @@ async function runScenario(cluster: PostgresCluster, processes: ServerProcess[])
     return serverProcess.stop(signal);
   };
   const faults: Fault[] = [
-    ['Restarting PostgreSQL', () => restartPostgres(cluster, 'fast')],
-    ['Crashing and recovering PostgreSQL', () => restartPostgres(cluster, 'immediate')],
-    ['Killing a worker (SIGKILL)', () => stopProcess(killedWorker, 'SIGKILL')],
-    ['Stopping an API process (SIGTERM)', () => stopProcess(stoppedApi, 'SIGTERM')],
+    { description: 'Restarting PostgreSQL', injectFault: () => restartPostgres(cluster, 'fast') },
+    {
+      description: 'Crashing and recovering PostgreSQL',
+      injectFault: () => restartPostgres(cluster, 'immediate'),
+    },
+    {
+      description: 'Killing a worker (SIGKILL)',
+      injectFault: () => stopProcess(killedWorker, 'SIGKILL'),
+    },
+    {
+      description: 'Stopping an API process (SIGTERM)',
+      injectFault: () => stopProcess(stoppedApi, 'SIGTERM'),
+    },
   ];
   const [entries, estimates] = await Promise.all([
     runWorkloads(syncWorkloads, runSyncWorkload),

@@ -19,16 +19,12 @@ afterAll(() => testApp.close());
 
 /** Reads the Express router, which also holds the routes that OpenAPI omits. */
 function getRoutes(app: NestExpressApplication) {
-  return app
-    .getHttpAdapter()
-    .getInstance()
-    .router.stack.flatMap(({ route }) => {
-      const methods = new Set(route?.stack.map((layer) => layer.method));
-      // Middleware is registered for several methods; a controller route has exactly one.
-      return route && methods.size === 1 && !methods.has(undefined as never)
-        ? [`${[...methods][0]} ${route.path}`]
-        : [];
-    });
+  const { router } = app.getHttpAdapter().getInstance();
+  return router.stack.flatMap(({ route }) => {
+    const [method, ...otherMethods] = new Set(route?.stack.map((layer) => layer.method));
+    // Middleware is registered for all methods; a controller route has exactly one.
+    return route && method && otherMethods.length === 0 ? [`${method} ${route.path}`] : [];
+  });
 }
 
 function sendRequest(route: string, client = testApp.client) {
