@@ -1,5 +1,6 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import { createAccounts, type Accounts } from './accounts';
+import { createFoods, type Foods } from './foods';
 import { HttpError, matchRoute, type RouteRequest, type Router } from './http';
 import { createRecords, type Records } from './records';
 
@@ -15,7 +16,7 @@ export interface ReceivedRequest {
   body: unknown;
 }
 
-export interface InMemoryServer extends Router, Accounts, Records {
+export interface InMemoryServer extends Router, Accounts, Records, Foods {
   adapter: AxiosAdapter;
   /** The requests that reached the server, oldest first. */
   requests: ReceivedRequest[];
@@ -105,6 +106,7 @@ export function createInMemoryServer(): InMemoryServer {
     ...router,
     ...accounts,
     ...createRecords(router),
+    ...createFoods(router),
     adapter,
     requests,
     setNetwork: (state, pattern = '.*') => void (network = { state, pattern }),

@@ -1,4 +1,4 @@
-import type { Amount, Slot } from '@tanjir/food-core';
+import { getUsualAmount, type Amount, type Food, type Slot } from '@tanjir/food-core';
 import { getItemAmount } from './foodItem';
 import type { LogEntry } from './records';
 
@@ -34,6 +34,11 @@ function findLastAmounts(entries: readonly LogEntry[]): Map<string, Amount> {
     }
   }
   return lastAmounts;
+}
+
+/** Returns the amount of `food` that was logged last, or else its usual serving. */
+export function getSuggestedAmount(food: Food, history: FoodHistory): Amount {
+  return history.lastAmounts.get(food.id) ?? getUsualAmount(food);
 }
 
 /** Summarizes `recentEntries`, which are sorted newest first. */

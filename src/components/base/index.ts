@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './EmptyState';
+export * from './ExternalLink';
 export * from './FormField';
 export * from './Gradient';
 export * from './Icon';

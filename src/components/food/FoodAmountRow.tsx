@@ -30,7 +30,7 @@ export function FoodAmountRow(props: FoodAmountRowProps): ReactElement {
     <FoodRow
       illustration={food.illustration}
       name={name}
-      brand={food.brand}
+      brand={food.brand ?? (food.source === 'custom' ? t('foodForm.ownFood') : null)}
       description={`${formatAmount(amount)} · ${formatKcal(kcal)}`}
       highlightText={highlightText}
       onPress={() => onSelect(food, amount)}

@@ -1,12 +1,15 @@
-import { getUsualAmount, parseFoodQuery, resolveAmount, type Food } from '@tanjir/food-core';
+import { parseFoodQuery, resolveAmount, type Food } from '@tanjir/food-core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, SectionList, StyleSheet } from 'react-native';
-import type { FoodHistory } from '@/domain/foodHistory';
+import { getSuggestedAmount, type FoodHistory } from '@/domain/foodHistory';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useLocalMutation } from '@/hooks/useLocalData';
 import { SPACING } from '@/theme';
 import { AppText, SkeletonRows } from '../base';
 import { FoodAmountRow, type FoodAmountHandler } from '../food/FoodAmountRow';
+import { RemoteStatus } from './RemoteStatus';
+import { useRemoteResults } from './useRemoteResults';
 import { useSearchResults, useSuggestions, type FoodSection } from './useSearchSections';
 
 interface SearchResultListProps {
@@ -16,7 +19,7 @@ interface SearchResultListProps {
   onSelect: FoodAmountHandler;
   onQuickAdd?: FoodAmountHandler;
   header?: ReactElement | null;
-  /** Shown under the results of a search. */
+  /** Shown under the results of a search, once no more rows can arrive above it. */
   footer?: ReactElement | null;
   /** Shown when a search finds nothing. */
   emptyState: ReactElement | null;
@@ -31,20 +34,32 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
   const suggestions = useSuggestions(history);
   const searchResults = useSearchResults(text, history);
   const results = text === '' ? undefined : searchResults;
-  const sections = results?.sections ?? suggestions;
+  const remote = useRemoteResults(results);
+  const cacheFood = useLocalMutation(({ foods }, food: Food) => foods.cacheFood(food));
+  const remoteSections: FoodSection[] =
+    remote.foods.length > 0 ? [{ name: 'remote', foods: remote.foods }] : [];
+  const sections = results ? [...results.sections, ...remoteSections] : suggestions;
+  const isComplete = sections !== undefined && remote.status !== 'loading';
   const query = parseFoodQuery(results?.text ?? '');
   const hasSectionTitles = !(isCompact && results);
+
+  function addCaching(handler: FoodAmountHandler): FoodAmountHandler {
+    return (food, amount) => {
+      if (remote.foods.includes(food)) cacheFood.mutate(food);
+      handler(food, amount);
+    };
+  }
 
   function renderFood({ item: food }: { item: Food }): ReactElement {
     const typedAmount = query.amount && resolveAmount(query.amount, food);
     return (
       <FoodAmountRow
         food={food}
-        amount={typedAmount ?? history.lastAmounts.get(food.id) ?? getUsualAmount(food)}
+        amount={typedAmount ?? getSuggestedAmount(food, history)}
         highlightText={query.foodText}
         isAdded={addedFoodIds?.has(food.id)}
-        onSelect={onSelect}
-        onQuickAdd={onQuickAdd}
+        onSelect={addCaching(onSelect)}
+        onQuickAdd={onQuickAdd && addCaching(onQuickAdd)}
       />
     );
   }
@@ -66,8 +81,13 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
         ) : null
       }
       ListHeaderComponent={header}
-      ListEmptyComponent={sections ? emptyState : <SkeletonRows rowCount={6} />}
-      ListFooterComponent={results && results.sections.length > 0 ? footer : null}
+      ListEmptyComponent={isComplete ? emptyState : <SkeletonRows rowCount={4} />}
+      ListFooterComponent={
+        <>
+          <RemoteStatus status={remote.status} />
+          {results && isComplete && sections.length > 0 && footer}
+        </>
+      }
       stickySectionHeadersEnabled={false}
       initialNumToRender={14}
       keyboardShouldPersistTaps="handled"

@@ -10,7 +10,7 @@ const SUGGESTION_LIMITS = { usual: 5, recent: 12, favorites: 50, popular: 20 };
 
 export interface FoodSection {
   /** A translation key under `addFood.sections`. */
-  name: 'usual' | 'recent' | 'favorites' | 'popular' | 'results';
+  name: 'usual' | 'recent' | 'favorites' | 'popular' | 'results' | 'remote';
   foods: Food[];
 }
 
@@ -57,7 +57,9 @@ export function useSearchResults(text: string, history: FoodHistory): SearchResu
   const { catalog } = useAccount().repositories;
   const ownFoods = useOwnFoods();
   const { useCounts } = history;
-  const ownFoodsVersion = `${ownFoods?.length}/${ownFoods?.[0]?.updatedAt}`;
+  // Caching a chosen remote product must not repeat the search, which would move the listed rows.
+  const customFoods = ownFoods?.filter((food) => food.source === 'custom');
+  const ownFoodsVersion = `${customFoods?.length}/${customFoods?.[0]?.updatedAt}`;
 
   async function searchFoods(): Promise<SearchResults> {
     const request = { text, ownFoods: ownFoods ?? [], useCounts, limit: RESULT_LIMIT };

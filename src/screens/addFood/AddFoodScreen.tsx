@@ -6,6 +6,7 @@ import { useDestination } from '@/hooks/useDestination';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Addition } from '@/hooks/useLogItems';
 import { ADD_FOOD_METHODS, type AddFoodMethod, type MainScreenProps } from '@/navigation/routes';
+import { BarcodeTab } from '@/screens/barcode/BarcodeTab';
 import { MyMealsTab } from '@/screens/meals/MyMealsTab';
 import { AdditionFooter } from './AdditionFooter';
 import type { MethodTabProps } from './methodTabProps';
@@ -14,7 +15,7 @@ import { SearchTab } from './SearchTab';
 
 const METHOD_TABS: Record<AddFoodMethod, ComponentType<MethodTabProps>> = {
   search: SearchTab,
-  barcode: SearchTab,
+  barcode: BarcodeTab,
   photo: SearchTab,
   label: SearchTab,
   text: SearchTab,

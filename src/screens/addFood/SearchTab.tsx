@@ -1,4 +1,4 @@
-import type { Amount, Food } from '@tanjir/food-core';
+import { normalizeBarcode, type Amount, type Food } from '@tanjir/food-core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
@@ -10,6 +10,8 @@ import { parseKcalInput } from '@/domain/numberInput';
 import { useFoodHistory } from '@/hooks/useDiary';
 import { useMainNavigation } from '@/navigation/routes';
 import { MealSearchResults } from '@/screens/meals/MealSearchResults';
+import { BarcodeSearchResult } from '../barcode/BarcodeSearchResult';
+import { CreateFoodButton } from './CreateFoodButton';
 import type { MethodTabProps } from './methodTabProps';
 import { QuickKcalCard } from './QuickKcalCard';
 
@@ -21,6 +23,7 @@ export function SearchTab(props: MethodTabProps): ReactElement {
   const [text, setText] = useState('');
   const [selection, setSelection] = useState<TextInputProps['selection']>();
   const quickKcal = parseKcalInput(text);
+  const barcode = normalizeBarcode(text);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -47,7 +50,8 @@ export function SearchTab(props: MethodTabProps): ReactElement {
         onChangeText={changeText}
         onPressIn={() => setSelection(undefined)}
       />
-      {history && (
+      {history && barcode && <BarcodeSearchResult {...props} barcode={barcode} history={history} />}
+      {history && !barcode && (
         <SearchResultList
           text={text}
           history={history}
@@ -61,13 +65,20 @@ export function SearchTab(props: MethodTabProps): ReactElement {
               <QuickKcalCard destination={destination} kcal={quickKcal} />
             )
           }
+          footer={
+            quickKcal === null ? (
+              <CreateFoodButton destination={destination} text={text} variant="text" />
+            ) : null
+          }
           emptyState={
             quickKcal === null ? (
               <EmptyState
                 illustration="magnifier"
                 title={t('addFood.noResults.title')}
                 message={t('addFood.noResults.message')}
-              />
+              >
+                <CreateFoodButton destination={destination} text={text} variant="primary" />
+              </EmptyState>
             ) : null
           }
         />

@@ -1,10 +1,12 @@
 import {
   BOUNDS,
   DEFAULT_ILLUSTRATION,
+  pickPer100,
   type Food,
   type Nutrition,
   type Portion,
 } from '@tanjir/food-core';
+import { shallow } from 'zustand/shallow';
 import { convertToPer100 } from '@/domain/customFood';
 import { createPortion, DECILITER } from '@/domain/customPortions';
 import type { CustomFoodData } from '@/domain/records';
@@ -78,8 +80,10 @@ function createPortions(values: FoodFormValues, knownPortions: readonly Portion[
 /** `original` is the food that the form was opened with, if any. */
 export function createFoodData(values: FoodFormValues, original?: Food): CustomFoodData {
   const isNameKept = original && [original.name, original.nameLocal].includes(values.name);
+  const per100 = convertToPer100(values, values.deciliterGrams);
+  const areValuesKept = original && shallow(per100, pickPer100(original));
   return {
-    ...convertToPer100(values, values.deciliterGrams),
+    ...per100,
     name: isNameKept ? original.name : values.name,
     nameLocal: isNameKept ? original.nameLocal : values.name,
     brand: values.brand || null,
@@ -87,6 +91,6 @@ export function createFoodData(values: FoodFormValues, original?: Food): CustomF
     portions: createPortions(values, original?.portions ?? []),
     illustration: original?.illustration ?? DEFAULT_ILLUSTRATION,
     isRecipe: false,
-    provenance: null,
+    provenance: areValuesKept ? original.provenance : null,
   };
 }

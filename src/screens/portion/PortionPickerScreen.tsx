@@ -10,6 +10,7 @@ import { useAmountInput } from '@/hooks/useAmountInput';
 import { useDestination } from '@/hooks/useDestination';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MainScreenProps } from '@/navigation/routes';
+import { CorrectionButton } from './CorrectionButton';
 import { FavoriteButton } from './FavoriteButton';
 import { RecipeCard } from './RecipeCard';
 import { SourceNote } from './SourceNote';
@@ -19,7 +20,8 @@ export function PortionPickerScreen({
   route,
   navigation,
 }: MainScreenProps<'PortionPicker'>): ReactElement {
-  const { destination, food, amount, inputMethod } = route.params;
+  const { food, amount, ...logging } = route.params;
+  const { destination, inputMethod, estimateId } = logging;
   const { t } = useTranslation();
   const { formatName, formatKcal } = useFormatter();
   const { addLabel, addAndClose, isAdding, close } = useDestination(destination);
@@ -44,7 +46,7 @@ export function PortionPickerScreen({
           label={addLabel}
           isDisabled={!item}
           isLoading={isAdding}
-          onPress={() => item && addAndClose([{ ...item, inputMethod }])}
+          onPress={() => item && addAndClose([{ ...item, inputMethod, estimateId }])}
         />
       }
     >
@@ -58,7 +60,8 @@ export function PortionPickerScreen({
       <NutritionCard nutrition={item} note={remainingNote} />
       <AmountEditor input={input} portions={food.portions} />
       {food.isRecipe && <RecipeCard food={food} destination={destination} />}
-      <SourceNote provenance={food.provenance} />
+      <SourceNote food={food} />
+      <CorrectionButton food={food} logging={logging} />
     </Sheet>
   );
 }

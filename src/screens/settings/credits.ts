@@ -1,3 +1,4 @@
+import { OPEN_FOOD_FACTS } from '@/config/openFoodFacts';
 import type { en } from '@/i18n/locales/en';
 
 export interface Credit {
@@ -36,11 +37,9 @@ const NUTRITION_CREDITS: Credit[] = [
     url: 'https://fdc.nal.usda.gov',
   },
   {
-    name: 'Open Food Facts',
+    ...OPEN_FOOD_FACTS,
     citation: '© Open Food Facts contributors',
     usage: 'openFoodFacts',
-    url: 'https://world.openfoodfacts.org',
-    licence: { name: 'ODbL 1.0', url: 'https://opendatacommons.org/licenses/odbl/1-0/' },
   },
   {
     name: 'Slavonski kulen',
