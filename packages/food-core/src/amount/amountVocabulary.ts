@@ -138,7 +138,7 @@ export const UNIT_WORDS = createLookup<UnitMeaning>([
 
 /** Unit words that also begin food names (rebro, ledene kocke) or are too short. */
 export const UNITS_NEEDING_QUANTITY = createWordSet(
-  'g gr l dc cl deca deci deka lit rebro skup skupa kom pc can tin zrna kuglice kocke kockice',
+  'g gr l dc cl deca deci deka lit rebro skup skupa kom pc can tin zrna štanglica listići gram kuglice kocke kockice',
 );
 
 export const SIZE_WORDS = createLookup<AmountSize>([
@@ -163,5 +163,5 @@ export const RANGE_WORDS: ReadonlySet<string> = new Set(['-', '–', '—', 'do'
 
 /** Words after a number that make it part of a name: 7 Days, 7 Up, 3 u 1, 5 žitarica. */
 export const NUMBERED_NAME_WORDS = createWordSet(
-  'days day up u in žitarica žita grain grains posto odsto percent mm',
+  'days day up leće u in žitarica žita grain grains posto odsto percent mm',
 );

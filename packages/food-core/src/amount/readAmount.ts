@@ -175,7 +175,7 @@ function readMeasure(tokens: readonly Token[], index: number): AmountReading | n
 
   const isPartOfName =
     UNITS_NEEDING_QUANTITY.has(getText(tokens, unit.endIndex - 1)) ||
-    getText(tokens, unit.endIndex) === 'za';
+    /^(?:za|od)$/.test(getText(tokens, unit.endIndex));
   if (quantity === null && isPartOfName) return null;
 
   const { factor = 1, label = null, size } = unit.value;

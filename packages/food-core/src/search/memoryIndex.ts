@@ -1,6 +1,7 @@
 import type { CatalogFood, Food } from '../food.ts';
 import type { Stemmer } from '../text/stemming.ts';
 import { calculatePostingPoints, getDocumentTerms, type TermProbe } from './candidates.ts';
+import { appendValue } from './multimap.ts';
 import { calculateHistoryPoints } from './ranking.ts';
 import { createSearchDocument, type SearchDocument } from './searchDocument.ts';
 import { getKeyInitial, getTermKeys, type TermEntry } from './termKeys.ts';
@@ -21,12 +22,6 @@ export interface MemoryIndex {
 interface Posting {
   document: SearchDocument;
   points: number;
-}
-
-function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
-  const values = map.get(key);
-  if (values === undefined) map.set(key, [value]);
-  else values.push(value);
 }
 
 function memoize<Value>(calculate: (key: string) => Value): (key: string) => Value {

@@ -1,3 +1,4 @@
+import { isNumberWord } from '../text/normalizeText.ts';
 import { getMatchQuality, MATCH_QUALITY, type Query, type QueryWord } from './query.ts';
 import type { Phrase, PhraseKind, SearchDocument, TermRole } from './searchDocument.ts';
 
@@ -44,6 +45,7 @@ const POINTS = {
   nameCoverage: 40,
   sameFirstWord: 6,
   localName: 2,
+  exactName: 8,
   brand: 12,
   missingHead: -18,
   missingWord: -20,
@@ -56,7 +58,7 @@ const ROLE_WEIGHTS: Record<TermRole, number> = {
   qualifier: 0.35,
   detail: 0.05,
 };
-const WORD_WEIGHTS = { required: 1, negated: 0.7, optional: 0.35 };
+const WORD_WEIGHTS = { required: 1, distinguishing: 0.7, optional: 0.35 };
 const OTHER_NAME_FACTOR = 0.8;
 /** For "sa sirom" against a name in which sir is the head. */
 const ROLE_MISMATCH_FACTOR = 0.9;
@@ -66,8 +68,10 @@ const LONG_PREFIX_FACTOR = 0.92;
 const MIN_LONG_PREFIX_LENGTH = 5;
 
 export function getWordWeight(word: QueryWord): number {
-  if (word.isNegated) return WORD_WEIGHTS.negated;
-  return word.isOptional ? WORD_WEIGHTS.optional : WORD_WEIGHTS.required;
+  if (!word.isOptional) return WORD_WEIGHTS.required;
+  return word.isNegated || isNumberWord(word.text)
+    ? WORD_WEIGHTS.distinguishing
+    : WORD_WEIGHTS.optional;
 }
 
 function findBestTerm(word: QueryWord, phrase: Phrase, localTerms: readonly string[]): WordMatch {
@@ -185,6 +189,13 @@ export function matchDocument(query: Query, document: SearchDocument): NameMatch
     const wordMatches = matchesByPhrase[index] ?? [];
     if (index > 0 && wordMatches.every(({ quality }) => quality === 0)) continue;
     const match = scorePhrase(phrase, wordMatches, fallbacks);
+    const isDisplayedName = index === 0 || (phrase.kind === 'english' && query.length > 1);
+    const isExactName =
+      isDisplayedName &&
+      match.nameCoverage === 1 &&
+      wordMatches.every(({ quality }) => quality === 1);
+    // A product named "Maslac" must not overtake the plain food that has this word as an alias.
+    if (isExactName && document.barcode === null) match.score += POINTS.exactName;
     if (bestMatch === null || match.score > bestMatch.score) bestMatch = match;
   }
   const requiredCount = query.filter((word) => !word.isOptional).length;

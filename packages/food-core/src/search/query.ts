@@ -1,5 +1,6 @@
 import { calculateEditDistances } from '../text/editDistance.ts';
 import { simplifySpelling } from '../text/spelling.ts';
+import { appendValue } from './multimap.ts';
 import type { TypedWord } from './queryWords.ts';
 import type { TermEntry } from './termKeys.ts';
 
@@ -61,9 +62,7 @@ function isTypoWithCaseEnding(spelling: string, termSpelling: string): boolean {
   return calculateEditDistances(removeEnding(spelling), removeEnding(termSpelling)).toWord <= 1;
 }
 
-function calculateTypoQuality(word: TypedWord, term: string): number {
-  const spelling = simplifySpelling(word.text);
-  const termSpelling = simplifySpelling(term);
+function calculateSpellingQuality(word: TypedWord, spelling: string, termSpelling: string): number {
   const { toWord, toPrefix } = calculateEditDistances(spelling, termSpelling);
   const penalty = spelling[0] === termSpelling[0] ? 0 : FIRST_LETTER_PENALTY;
   if (word.isPrefixAllowed && toPrefix === 0) return MATCH_QUALITY.shortestPrefix;
@@ -76,6 +75,13 @@ function calculateTypoQuality(word: TypedWord, term: string): number {
   return toWord === 2 && word.text.length >= MIN_LENGTH_FOR_TWO_TYPOS
     ? MATCH_QUALITY.twoTypos - penalty
     : 0;
+}
+
+function calculateTypoQuality(word: TypedWord, term: string): number {
+  const quality = calculateSpellingQuality(word, word.text, term);
+  const [spelling = '', termSpelling = ''] = [word.text, term].map(simplifySpelling);
+  if (spelling === word.text && termSpelling === term) return quality;
+  return Math.max(quality, calculateSpellingQuality(word, spelling, termSpelling));
 }
 
 /** True for an adjective made from the word: čokolada and čokoladni. */
@@ -107,11 +113,16 @@ function matchWord(typedWord: TypedWord, joinedTerms: Set<string>, dictionary: D
   addTerms(word, findTerms(dictionary, ownKeys), MATCH_QUALITY.inflected);
   addTerms(word, findTerms(dictionary, typedWord.synonymStems), MATCH_QUALITY.synonym);
   addTerms(word, joinedTerms, MATCH_QUALITY.joined);
-  const isKnownWord = word.termQualities.size > 0 || typedWord.isOptional;
+  const isDescriptiveWord = typedWord.isOptional && !typedWord.isNegated;
+  const isKnownWord = word.termQualities.size > 0 || isDescriptiveWord;
+  const isTerm = word.termQualities.has(word.text);
 
   for (const term of findTerms(dictionary, typedWord.typoKeys)) {
     if (isDerivedTerm(typedWord, term)) addTerms(word, [term], MATCH_QUALITY.derived);
-    if (!isKnownWord) addTerms(word, [term], calculateTypoQuality(typedWord, term));
+    if (isDescriptiveWord || isTerm) continue;
+    // A typo can look like a form of another word: "grčka salta" has the stem of salt.
+    const maxQuality = isKnownWord ? MATCH_QUALITY.twoTypos : 1;
+    addTerms(word, [term], Math.min(maxQuality, calculateTypoQuality(typedWord, term)));
   }
   const hasCloseTerm = Math.max(...word.termQualities.values()) >= MATCH_QUALITY.prefixWithTypo;
   return isKnownWord || hasCloseTerm ? [word] : (splitWord(typedWord, dictionary) ?? [word]);
@@ -123,7 +134,7 @@ export function createQuery(
   entries: readonly TermEntry[],
 ): Query {
   const dictionary = new Map<string, string[]>();
-  for (const { key, term } of entries) dictionary.set(key, [...(dictionary.get(key) ?? []), term]);
+  for (const { key, term } of entries) appendValue(dictionary, key, term);
 
   return typedWords.flatMap((typedWord, index) => {
     const joinedStems = [...typedWord.joinedStems, ...(typedWords[index - 1]?.joinedStems ?? [])];

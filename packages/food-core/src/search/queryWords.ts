@@ -2,6 +2,7 @@ import { getNormalizedWords, isNumberWord } from '../text/normalizeText.ts';
 import { getPossibleStems, type Stemmer } from '../text/stemming.ts';
 import {
   CONJUNCTIONS,
+  extendsNegation,
   isDescriptor,
   isFunctionWord,
   NEGATIONS,
@@ -67,7 +68,10 @@ export function getTypedWords(foodText: string, options: QueryOptions): TypedWor
     const isUnfinished = isPrefixAllowed && nextWord === undefined;
     // While the user types, a final "sa" can still become "salata".
     if (isFunctionWord(text) && !isUnfinished) {
-      if (!CONJUNCTIONS.has(text)) isNegated = NEGATIONS.has(text);
+      // "Bez šećera i mleka" negates both.
+      const repeatsNegation =
+        CONJUNCTIONS.has(text) && typedWords[typedWords.length - 1]?.isNegated === true;
+      isNegated = NEGATIONS.has(text) || repeatsNegation;
       isComplement ||= PREPOSITIONS.has(text) && typedWords.length > 0;
       return;
     }
@@ -77,7 +81,9 @@ export function getTypedWords(foodText: string, options: QueryOptions): TypedWor
       isOptional: isNegated || isOptionalWord(text, isUnfinished),
       isNegated,
       isComplement,
-      isPrefixAllowed: isPrefixAllowed && (nextWord === undefined || !isNumberWord(text)),
+      isPrefixAllowed: isNumberWord(text)
+        ? isUnfinished && !foodText.includes('%')
+        : isPrefixAllowed,
       stems,
       synonymStems: getSynonymStems(stems, stemmer),
       typoKeys: getTypoKeys(text),
@@ -87,6 +93,7 @@ export function getTypedWords(foodText: string, options: QueryOptions): TypedWor
           : getPossibleStems(text + nextWord, stemmer),
       splits: getSplits(text),
     });
+    isNegated &&= extendsNegation(text);
   });
 
   const hasRequiredWord = typedWords.some((word) => !word.isOptional);

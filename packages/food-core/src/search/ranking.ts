@@ -7,7 +7,7 @@ export interface RankedFood extends NameMatch {
   document: SearchDocument;
 }
 
-const HISTORY_POINTS = { firstUse: 12, perDoubling: 5, max: 32 };
+const HISTORY_POINTS = { firstUse: 16, perDoubling: 8, max: 42 };
 /** A doubtful match is noise when it scores this far below the best food. */
 const MAX_SCORE_GAPS = { missingWord: 60, typo: 40 };
 

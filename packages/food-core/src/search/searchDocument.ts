@@ -1,6 +1,12 @@
 import type { CatalogFood, Food } from '../food.ts';
 import { getNormalizedWords, isNumberWord } from '../text/normalizeText.ts';
-import { CONJUNCTIONS, isDescriptor, NEGATIONS, PREPOSITIONS } from '../text/wordClasses.ts';
+import {
+  CONJUNCTIONS,
+  extendsNegation,
+  isDescriptor,
+  isFunctionWord,
+  NEGATIONS,
+} from '../text/wordClasses.ts';
 
 /**
  * In "Pita sa sirom, domaća, bez jaja", pita is the head, sirom a complement, domaća a detail and
@@ -37,17 +43,20 @@ function createPhrase(name: string, kind: PhraseKind): Phrase {
   const phrase: Phrase = { kind, terms: [], roles: [] };
   name.split(CLAUSE_SEPARATOR_PATTERN).forEach((clause, clauseIndex) => {
     let role: TermRole = clauseIndex === 0 ? 'head' : 'qualifier';
+    let isNegated = false;
     for (const word of getNormalizedWords(clause)) {
       const isFirstWord = clauseIndex === 0 && phrase.terms.length === 0;
-      if (NEGATIONS.has(word) && !isFirstWord) {
-        role = 'negated';
-      } else if (PREPOSITIONS.has(word) && !isFirstWord) {
-        role = role === 'head' ? 'complement' : role;
-      } else if (!CONJUNCTIONS.has(word) || isFirstWord) {
-        const isDetail = isNumberWord(word) || (role === 'qualifier' && isDescriptor(word));
-        phrase.terms.push(word);
-        phrase.roles.push(isDetail ? 'detail' : role);
+      if (isFunctionWord(word) && !isFirstWord) {
+        isNegated = NEGATIONS.has(word);
+        if (role === 'head' && !CONJUNCTIONS.has(word)) role = 'complement';
+        continue;
       }
+      const isDetail =
+        (isNumberWord(word) && !isFirstWord) || (role === 'qualifier' && isDescriptor(word));
+      const wordRole = isDetail ? 'detail' : role;
+      phrase.terms.push(word);
+      phrase.roles.push(isNegated ? 'negated' : wordRole);
+      isNegated &&= extendsNegation(word);
     }
   });
   return phrase;

@@ -21,6 +21,10 @@ const SYNONYM_GROUPS = `
   konzerva konzerviran; integralni celozrni; ražani raženi; heljda heljdin; kikiriki kikirikijev;
   nemastan nemasni obran light lajt; pica pizza; kola cola; koka coca; vanila vanilija; čia čija;
   kolač kolačić; jaje jajce; grudi prsa; file filet; ceđen isceđen; gaziran kisela; 2 dva; 3 tri; 4 četiri;
+   prokelj prokulica; špargla šparoga; ribizla ribiz; urme datulje hurme; 
+  sač peka; ljuspice pahuljice; semenke seme koštice;  lešnik lješnjak; džigerica jetra jetrica;
+  krofna krafna; viršla hrenovka;  kukuruz pčenka; 
+  paprika piperka; jabuka jabolko; orah orev; grožđe grozje; 
   yogurt yoghurt; boiled cooked; roast roasted baked; donut doughnut
 `;
 

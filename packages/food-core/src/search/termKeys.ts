@@ -8,7 +8,7 @@ export interface TermEntry {
   term: string;
 }
 
-export const MIN_TYPO_WORD_LENGTH = 4;
+const MIN_TYPO_WORD_LENGTH = 4;
 /** Only this many leading letters are indexed, so a typo is also found in an unfinished word. */
 const TYPO_PREFIX_LENGTH = 6;
 const TYPO_KEY_MARKER = '~';
@@ -19,10 +19,14 @@ const TYPO_KEY_MARKER = '~';
  */
 export function getTypoKeys(word: string): string[] {
   if (word.length < MIN_TYPO_WORD_LENGTH || isNumberWord(word)) return [];
-  const prefix = simplifySpelling(word).slice(0, TYPO_PREFIX_LENGTH);
-  const keys = [TYPO_KEY_MARKER + prefix];
-  for (let index = 0; index < prefix.length; index++) {
-    keys.push(TYPO_KEY_MARKER + prefix.slice(0, index) + prefix.slice(index + 1));
+  // A typo can trigger a spelling rule, so the word as written has keys too.
+  const spellings = [word, simplifySpelling(word)];
+  const keys: string[] = [];
+  for (const prefix of new Set(spellings.map((text) => text.slice(0, TYPO_PREFIX_LENGTH)))) {
+    keys.push(TYPO_KEY_MARKER + prefix);
+    for (let index = 0; index < prefix.length; index++) {
+      keys.push(TYPO_KEY_MARKER + prefix.slice(0, index) + prefix.slice(index + 1));
+    }
   }
   return keys;
 }

@@ -11,7 +11,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const NON_ASCII_LETTERS_PATTERN = /[\u00df-\u045f]/g;
 const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
-const APOSTROPHES_PATTERN = /['`´‘’ʼ]/g;
+/** Symbols that do not separate words: Kellogg's, M&M. */
+const JOINING_SYMBOLS_PATTERN = /['`´‘’ʼ]|\b([a-z])&(?=[a-z])/g;
 /** A decimal or whole number, or a run of letters in any script that foods are named in. */
 const WORD_PATTERN = /\d+(?:[.,]\d+)?|[a-z\u0370-\u1fff\u3040-\ud7ff]+/g;
 
@@ -24,7 +25,7 @@ export function foldLetters(text: string): string {
       .normalize('NFD')
       .replace(COMBINING_MARKS_PATTERN, '');
   }
-  return foldedText.replace(APOSTROPHES_PATTERN, '').replace(/dj/g, 'd');
+  return foldedText.replace(JOINING_SYMBOLS_PATTERN, '$1').replace(/dj/g, 'd');
 }
 
 /** Returns the folded words and numbers of `text`. A number keeps its decimals, with a point. */

@@ -5,15 +5,19 @@ import { simplifySpelling } from './spelling.ts';
 export type Stemmer = (word: string) => string;
 
 const MIN_BASE_LENGTH = 3;
-/** Shorter Snowball stems merge unrelated foods: rakija and rak. */
-const MIN_SNOWBALL_STEM_LENGTH = 4;
+/** A shorter Snowball stem, or one that ends in a vowel, merges foods: rakija and rak, pitaja and pita. */
+const SAFE_STEM_PATTERN = /^.{3,}[^aeiou]$/;
 
-const CASE_ENDING_PATTERN = /^(.{4,})(?:ama|ima)$|^(.{3,}?)(?:og|eg|ih|om|oj|[aeiou]+)$/;
+const CASE_ENDING_PATTERN = /^(.{4,})(?:ama|ima)$|^(.{3,}?)(?:og|eg|ih|om|oj|[aeiou])$/;
 
 /** Endings that are also the last letters of some base forms (badem, salama), with replacements. */
 const AMBIGUOUS_ENDINGS: readonly (readonly [RegExp, string])[] = [
   [/[aeiou]$/, ''],
-  [/(?:em|im|ima|ama|oga|ome|et(?:a|u|om))$/, ''],
+  [/^(?!salama)(.+?)(?:em|im|ima|ama|oga|ome)$/, '$1'],
+  // Loanwords in -i: muslija, brokolijem.
+  [/^(.{3,}i)j(?:a|u|em)$/, '$1'],
+  // Neuter nouns that add -et-: jajeta, sirćeta.
+  [/^(jaj|pil|sirc|pras|jagnj|janj|tel|jar|cur|zumanc|belanc)et(?:a|u|om)$/, '$1'],
   // Long plurals: sokovi, sirevi. Sirovi (raw) is not a plural of sir.
   [/^(?!sirov)(.+)[oe]v(?:i|a|e|ima)$/, '$1'],
   // Fleeting a: grašak and graška, višanja and višnja.
@@ -33,7 +37,7 @@ function stemSpelling(spelling: string, stemmer: Stemmer): string {
   const base = match?.[1] ?? match?.[2] ?? spelling;
   // Snowball gives badem and badema different stems, so it always receives the dative form.
   const stem = foldLetters(stemmer(`${base}u`));
-  return stem.length < MIN_SNOWBALL_STEM_LENGTH || stem.length > base.length ? base : stem;
+  return SAFE_STEM_PATTERN.test(stem) ? stem : base;
 }
 
 /** Returns the stem that the regular inflected forms of the normalized `word` share. */

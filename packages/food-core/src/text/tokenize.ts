@@ -11,7 +11,7 @@ export interface Token {
 
 const LETTER = 'a-zA-Z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff';
 const TOKEN_PATTERN = new RegExp(
-  `(\\d+(?:[.,]\\d+)?)|([${LETTER}]+(?:['’][${LETTER}]+)?)|\\n|\\S`,
+  `(\\d+(?:[.,]\\d+)?)|([${LETTER}]+(?:['’][${LETTER}]+|&[${LETTER}]\\b)?)|\\n|\\S`,
   'g',
 );
 

@@ -31,3 +31,8 @@ const DESCRIPTORS = createWordSet(`
 export function isDescriptor(word: string): boolean {
   return DESCRIPTORS.has(word) || DESCRIPTORS.has(word.replace(ADJECTIVE_ENDING_PATTERN, ''));
 }
+
+/** "Bez" covers one noun, and an adjective before it: "bez dodatog šećera". */
+export function extendsNegation(negatedWord: string): boolean {
+  return /(?:og|eg|ih|ed)$/.test(negatedWord);
+}

@@ -53,6 +53,10 @@ function removeUnsafeTypos(query: Query): void {
   }
 }
 
+export function isPackagedProduct(food: Food): boolean {
+  return food.source !== 'custom' && food.barcode !== null;
+}
+
 export function isComplete(match: RankedFood): boolean {
   return match.missingWords.length === 0;
 }

@@ -12,6 +12,7 @@ import {
   type FoodMatch,
   type FoodMatcher,
   isComplete,
+  isPackagedProduct,
   MIN_CERTAIN_NAME_COVERAGE,
 } from './food-matcher.js';
 import { isModifier } from './text-vocabulary.js';
@@ -78,7 +79,7 @@ function isOneFood(words: readonly Token[], match: FoodMatch, matchFood: FoodMat
   const connectorIndex = words.findIndex(isConnector);
   const connector = words[connectorIndex]?.text ?? '';
   // "Jogurt sa medom" is two foods, although a packaged product has that name.
-  if (food.source !== 'custom' && food.barcode !== null && !match.isBrandMatched) return false;
+  if (isPackagedProduct(food) && !match.isBrandMatched) return false;
   // "Krompir i salata" and "krompir za salatu" are not "Krompir salata".
   if (AND_WORDS.has(connector)) return nameCoverage === 1 && hasNameWord(food, connector);
   if (PURPOSE_WORDS.has(connector)) return hasNameWord(food, connector);
@@ -135,7 +136,8 @@ function startsNewFood(part: Token[], matchFood: FoodMatcher): boolean {
   const connector = part[0]?.text ?? '';
   if (!hasFoodWord(part)) return false;
   if (AND_WORDS.has(connector) || WITH_WORDS.has(connector)) return true;
-  return LOCATION_WORDS.has(connector) && matchFood(part.slice(1)).completeMatch !== null;
+  if (!LOCATION_WORDS.has(connector)) return false;
+  return (matchFood(part.slice(1)).completeMatch?.nameCoverage ?? 0) >= MIN_CERTAIN_NAME_COVERAGE;
 }
 
 /** Adds words that no name has. A purpose is harmless, but "brašno od badema" is another food. */

@@ -7,13 +7,18 @@ import {
   hasMultiplicationSign,
   isMetricAmount,
   type ParsedAmount,
+  type Token,
 } from '@tanjir/food-core';
-import type { Mention } from './mentions.js';
+import type { FoodMatcher } from './food-matcher.js';
+import { splitFoodPhrases } from './food-phrases.js';
+import type { Mention, WrittenAmount } from './mentions.js';
 
 export const UNKNOWN_FOOD: Pick<Food, 'portions'> = { portions: [] };
 
-const PER_ITEM_WORDS = createWordSet('od po each');
+const PER_ITEM_WORDS = createWordSet('po each');
+const TOTAL_WORDS = createWordSet('ukupno oko');
 const BOTTLE_SIZE_PATTERN = /^(?:0\.\d+|1\.5)$/;
+const MILLILITERS_PER_LITER = 1000;
 
 /** A count of a food that has no portions is a number of default servings. */
 function convertItemAmount(amount: ParsedAmount, food: Food | null): ConvertedAmount {
@@ -22,47 +27,56 @@ function convertItemAmount(amount: ParsedAmount, food: Food | null): ConvertedAm
   return convertAmount(amount, food ?? UNKNOWN_FOOD) ?? fallback;
 }
 
-/** Reads the liters in "pivo 0,5". After milk or yogurt, such a number is the fat content. */
-function getBottleSize(mention: Mention, food: Food | null): ParsedAmount | null {
-  const lastWord = mention.words.at(-1);
-  const lastToken = mention.amountTokens.at(-1);
-  const { text = '' } =
-    (lastToken && lastToken.start > (lastWord?.start ?? 0) ? lastToken : lastWord) ?? {};
-  const isDrink =
-    food?.portions.some(({ unit }) => unit === 'deciliter') && !food.nameLocal.includes('%');
-  if (isDrink !== true || !BOTTLE_SIZE_PATTERN.test(text)) return null;
-  return { quantity: Number(text) * 1000, unit: 'milliliter', portionLabel: null, size: null };
+function getLastToken({ words, amounts }: Mention): Token | undefined {
+  const tokens = [...words, ...amounts.flatMap((writtenAmount) => writtenAmount.tokens)];
+  return tokens.sort((first, second) => first.start - second.start).at(-1);
 }
 
-/** "2 jogurta 180 g" gives the weight of each, but "2 jaja 120 g" the total. */
+/** Reads the liters in "pivo 0,5". After milk or yogurt, such a number is the fat content. */
+function applyBottleSize(item: Mention, food: Food | null): WrittenAmount[] {
+  const token = getLastToken(item);
+  const isLiquid = food?.portions.some(({ unit }) => unit === 'deciliter') === true;
+  const isDrink = isLiquid && !food.nameLocal.includes('%');
+  if (!isDrink || !token || !BOTTLE_SIZE_PATTERN.test(token.text)) return item.amounts;
+  const quantity = Number(token.text) * MILLILITERS_PER_LITER;
+  const amount: ParsedAmount = { quantity, unit: 'milliliter', portionLabel: null, size: null };
+  const otherAmounts = item.amounts.filter(({ tokens }) => !tokens.includes(token));
+  return [...otherAmounts, { amount, tokens: [token], ingredientWords: null }];
+}
+
+/** "2 jogurta 180 g" gives the weight of each and "2 jaja 120 g" the total: the likelier one wins. */
 function combineAmounts(
-  mention: Mention,
-  [count, size]: [ParsedAmount, ParsedAmount],
+  count: WrittenAmount,
+  size: WrittenAmount,
   food: Food | null,
 ): ConvertedAmount {
-  const counted = convertItemAmount(count, food);
-  if (isMetricAmount(count) || (count.unit !== null && !isMetricAmount(size))) return counted;
-  const total = convertItemAmount(size, food);
-  const multiplied = { ...total, grams: total.grams * count.quantity };
+  const counted = convertItemAmount(count.amount, food);
+  const isSizeRedundant = count.amount.unit !== null && !isMetricAmount(size.amount);
+  if (isMetricAmount(count.amount) || isSizeRedundant) return counted;
+  const total = convertItemAmount(size.amount, food);
+  if (size.tokens.some(({ text }) => TOTAL_WORDS.has(text))) return total;
+  const multiplied = { ...total, grams: total.grams * count.amount.quantity };
   const isPerItem =
-    hasMultiplicationSign(mention.amountTokens) ||
-    [...mention.words.slice(-1), ...mention.amountTokens].some(({ text }) =>
-      PER_ITEM_WORDS.has(text),
-    );
+    hasMultiplicationSign(count.tokens) || size.tokens.some(({ text }) => PER_ITEM_WORDS.has(text));
   const getError = ({ grams }: ConvertedAmount): number =>
     Math.abs(Math.log(grams / counted.grams));
   return isPerItem || getError(multiplied) < getError(total) ? multiplied : total;
 }
 
-/** Returns null when `mention` has no amount. */
-export function estimateAmount(mention: Mention, food: Food | null): ConvertedAmount | null {
-  const bottleSize = getBottleSize(mention, food);
-  const amounts = mention.amounts.filter(
-    ({ quantity }) => bottleSize === null || quantity * 1000 !== bottleSize.quantity,
-  );
-  const [first, second] = bottleSize === null ? amounts : [...amounts, bottleSize];
+/** `item` holds the words and amounts of one food. Returns null when it has no amount. */
+export function estimateAmount(
+  item: Mention,
+  food: Food | null,
+  matchFood: FoodMatcher,
+): ConvertedAmount | null {
+  const amounts = applyBottleSize(item, food);
+  const [first, second] = amounts.filter(({ ingredientWords }) => ingredientWords === null);
+  const ingredientCount = amounts.find(({ ingredientWords }) => ingredientWords !== null);
+  if (ingredientCount?.ingredientWords && first?.amount.unit == null) {
+    const [ingredient] = splitFoodPhrases(ingredientCount.ingredientWords, matchFood);
+    const { grams } = convertItemAmount(ingredientCount.amount, ingredient?.match?.food ?? null);
+    return { grams: grams * (first?.amount.quantity ?? 1), portion: null, isApproximate: true };
+  }
   if (first === undefined) return null;
-  return second === undefined
-    ? convertItemAmount(first, food)
-    : combineAmounts(mention, [first, second], food);
+  return second ? combineAmounts(first, second, food) : convertItemAmount(first.amount, food);
 }

@@ -9,7 +9,7 @@ import {
 } from '@tanjir/food-core';
 import {
   FILLER_WORDS,
-  OCCASION_NAME_WORDS,
+  OCCASION_NAME_PATTERN,
   OCCASION_WORDS,
   TIME_WORDS,
   VAGUE_AMOUNT_WORDS,
@@ -56,8 +56,11 @@ function measureFiller(tokens: readonly Token[], index: number): number {
   const word = getText(tokens, index);
   if (FILLER_WORDS.has(word)) return 1;
   if (OCCASION_WORDS.has(word)) {
-    const neighbors = [getText(tokens, index - 1), getText(tokens, index + 1)];
-    return neighbors.some((neighbor) => OCCASION_NAME_WORDS.has(neighbor)) ? 0 : 1;
+    const pairs = [
+      `${getText(tokens, index - 1)} ${word}`,
+      `${word} ${getText(tokens, index + 1)}`,
+    ];
+    return pairs.some((pair) => OCCASION_NAME_PATTERN.test(pair)) ? 0 : 1;
   }
   if (PREPOSITIONS.has(word) || ARTICLES.has(word) || word === 'at' || word === 'oko') {
     const length =
@@ -86,9 +89,23 @@ function measureAlternative(tokens: readonly Token[], index: number): number {
   return length === -1 ? tokens.length - index : length + 1;
 }
 
+/** Makes "3 u 1" one word, since it names a food without any letters but a preposition. */
+function joinInstantCoffeeName(tokens: Token[]): Token[] {
+  const getTriple = (index: number): string =>
+    [0, 1, 2].map((offset) => getText(tokens, index + offset)).join(' ');
+  const startsName = (index: number): boolean => /^[23] (?:u|in) 1$/.test(getTriple(index));
+  return tokens.flatMap((token, index): Token[] => {
+    if (startsName(index - 1) || startsName(index - 2)) return [];
+    if (!startsName(index)) return [token];
+    return [
+      { ...token, kind: 'word', text: getTriple(index), end: tokens[index + 2]?.end ?? token.end },
+    ];
+  });
+}
+
 /** Splits `text` at punctuation, parentheses and filler, and removes the filler. */
 export function splitSegments(text: string): Segment[] {
-  const tokens = tokenize(text);
+  const tokens = joinInstantCoffeeName(tokenize(text));
   let segment: Segment = { tokens: [], isNote: false, startsLine: true };
   const segments = [segment];
   const startSegment = (isNote: boolean, startsLine: boolean): void => {

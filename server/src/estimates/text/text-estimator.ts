@@ -17,7 +17,7 @@ import {
 import { createFoodMatcher, type FoodMatcher, MIN_CERTAIN_NAME_COVERAGE } from './food-matcher.js';
 import { type FoodPhrase, splitFoodPhrases } from './food-phrases.js';
 import { estimateAmount, UNKNOWN_FOOD } from './item-amount.js';
-import { findMentions, type Mention } from './mentions.js';
+import { findMentions, type Mention, type WrittenAmount } from './mentions.js';
 import { splitSegments } from './segments.js';
 
 export interface TextItem {
@@ -43,20 +43,8 @@ interface EstimateContext {
 }
 
 const ALTERNATIVE_COUNT = 4;
-
 const DISH_UNITS: ReadonlySet<unknown> = new Set(['plate', 'ladle']);
 const MAX_DISH_SCORE_GAP = 30;
-
-function estimateItemAmount(
-  mention: Mention,
-  food: Food | null,
-  matchFood: FoodMatcher,
-): ConvertedAmount | null {
-  if (mention.measuredWords === null) return estimateAmount(mention, food);
-  const measuredFood = splitFoodPhrases(mention.measuredWords, matchFood)[0]?.match?.food ?? null;
-  const amount = estimateAmount(mention, measuredFood);
-  return amount && { grams: amount.grams, portion: null, isApproximate: true };
-}
 
 function rateConfidence(
   phrase: FoodPhrase,
@@ -86,45 +74,55 @@ function selectFood(
   return (dish ?? match).food;
 }
 
-/** `mention` is null when its amount belongs to another phrase. */
 function createItem(
   phrase: FoodPhrase,
-  mention: Mention | null,
-  context: EstimateContext,
+  amounts: WrittenAmount[],
+  { text, matchFood }: EstimateContext,
 ): TextItem {
-  const food = selectFood(phrase, mention?.amounts[0] ?? null, context.matchFood);
-  const amount = mention && estimateItemAmount(mention, food, context.matchFood);
+  const { words } = phrase;
+  const food = selectFood(phrase, amounts[0]?.amount ?? null, matchFood);
+  const amount = estimateAmount({ words, amounts }, food, matchFood);
   const { grams, portion } = amount ?? getUsualAmount(food ?? UNKNOWN_FOOD);
-  const amountTokens = [...(mention?.amountTokens ?? []), ...(mention?.measuredWords ?? [])];
-  const sourceTokens = [...phrase.words, ...amountTokens].sort((a, b) => a.start - b.start);
+  const amountTokens = amounts.flatMap(({ tokens, ingredientWords }) => [
+    ...tokens,
+    ...(ingredientWords ?? []),
+  ]);
+  const sourceTokens = [...words, ...amountTokens].sort(
+    (first, second) => first.start - second.start,
+  );
+  const otherFoods = matchFood(words).rankedFoods.filter((alternative) => alternative !== food);
   return {
-    sourceText: getSourceText(context.text, sourceTokens),
-    foodText: getSourceText(context.text, phrase.words),
+    sourceText: getSourceText(text, sourceTokens),
+    foodText: getSourceText(text, words),
     food,
     amount: { grams: roundTo(clampToRange(grams, BOUNDS.grams), 1), portion },
     isAmountSpecified: amount !== null,
     confidence: rateConfidence(phrase, amount),
-    alternatives: context
-      .matchFood(phrase.words)
-      .rankedFoods.filter((alternative) => alternative !== food)
-      .slice(0, ALTERNATIVE_COUNT),
+    alternatives: otherFoods.slice(0, ALTERNATIVE_COUNT),
   };
 }
 
-function createItems(mention: Mention, context: EstimateContext): TextItem[] {
-  const phrases = splitFoodPhrases(
-    mention.words,
-    context.matchFood,
-    mention.amounts[0]?.unit === null,
+/** Returns the index of the phrase before the amount, or 0 for an amount that opens the mention. */
+function findMeasuredPhraseIndex(phrases: FoodPhrase[], { tokens }: WrittenAmount): number {
+  const amountStart = tokens[0]?.start ?? 0;
+  return Math.max(
+    0,
+    phrases.findLastIndex(({ words }) => (words[0]?.start ?? 0) < amountStart),
   );
+}
+
+function createItems({ words, amounts }: Mention, context: EstimateContext): TextItem[] {
+  const [firstAmount] = amounts;
+  const isCounted = firstAmount?.amount.unit === null;
+  const phrases = splitFoodPhrases(words, context.matchFood, isCounted);
   // "Po 100 g sira i šunke" is 100 g of each.
-  const isAmountShared = mention.amountTokens[0]?.text === 'po';
-  const amountStart = mention.amountTokens[0]?.start ?? 0;
-  const precedingIndex = phrases.findLastIndex(({ words }) => (words[0]?.start ?? 0) < amountStart);
-  const measuredIndex = Math.max(0, precedingIndex);
-  return phrases.map((phrase, index) =>
-    createItem(phrase, isAmountShared || index === measuredIndex ? mention : null, context),
-  );
+  const isAmountShared = amounts.length === 1 && firstAmount?.tokens[0]?.text === 'po';
+  return phrases.map((phrase, index) => {
+    const phraseAmounts = amounts.filter(
+      (amount) => isAmountShared || findMeasuredPhraseIndex(phrases, amount) === index,
+    );
+    return createItem(phrase, phraseAmounts, context);
+  });
 }
 
 export function createTextEstimator(catalogFoods: CatalogFood[]): TextEstimator {

@@ -8,23 +8,22 @@ export const FILLER_WORDS = createWordSet(`
   smazao smazala grickao grickala gricnuo gricnula probao probala počastio počastila
   doručkovao doručkovala ručao ručala večerao večerala užinao užinala
   danas jutros ujutru ujutro popodne podne uveče uvečer navečer večeras sinoć juče jučer noćas
-  zatim onda potom pa te plus još samo takođe također kao eventualno dodatno opet naravno
-  ive im we my me had have having ate eat eaten drank drink grabbed just then also was were it that
+  zatim onda potom pa te plus još samo takođe također kao eventualno dodatno usput opet naravno
+  ive im we my me had have having ate eat eaten drank grabbed just then also was were it that
   this today yesterday tonight morning afternoon evening night last later after before afterwards
 `);
 
 /** Meals and places, which are filler together with a preposition before them: "za doručak". */
 export const OCCASION_WORDS = createWordSet(`
   doručak doručka doručku ručak ručka ručku večera večeru večere večeri užina užinu užine užini
-  obrok obroka marenda marendu desert dezert trening treninga treningu teretane poslu posla kraju
+  obrok obroka marenda marendu desert dezert trening treninga treningu teretane poslu posla kraj kraju predjelo prilog početak
   kuće kući kafani restoranu pekari pekare menzi slavi spavanja gradu
   breakfast lunch dinner supper brunch snack dessert workout gym work home bed
 `);
 
-/** Words that make an occasion word part of a name: "mesni doručak", "breakfast cereal". */
-export const OCCASION_NAME_WORDS = createWordSet(
-  'mesni mesnog engleski engleskog english cereal cereals sausage',
-);
+/** Normalized pairs of words in which the occasion is part of a food's name. */
+export const OCCASION_NAME_PATTERN =
+  /^(?:(?:mesn|englesk)\w+ doruc\w+|english breakfast|breakfast cereals?|obrok salat\w)$/;
 
 export const VAGUE_AMOUNT_WORDS = createWordSet(
   'malo malko nešto nekoliko dosta mnogo puno trunka trunku some few several little bit lots',
@@ -47,7 +46,8 @@ const PREPARATION_PATTERN = new RegExp(
 );
 const PREPARATION_WORDS = createWordSet(`
   roštilja roštilju žaru žara rerne rerni pećnice pećnici pari tiganju tavi
-  boiled cooked baked roasted fried grilled steamed toasted lean light finely
+  boiled cooked baked roasted fried grilled steamed toasted lean light finely salted unsalted drained smoked dried dry canned
+  sweetened unsweetened braised skinless boneless
 `);
 /** Endings of descriptive adjectives. Possessives (sojino, zmajevo) name another food and are absent. */
 const ADJECTIVE_PATTERN = new RegExp(
