@@ -25,8 +25,10 @@ export function useSaveFood(
 
   function continueWithFood(food: Food): void {
     if (params.logging) {
-      // Returns to the Portion Picker that opened the form, or else replaces the form with one.
-      navigation.popTo('PortionPicker', { ...params.logging, food, amount: getUsualAmount(food) });
+      const pickerParams = { ...params.logging, food, amount: getUsualAmount(food) };
+      // An existing food was opened from its Portion Picker, which keeps the amount typed so far.
+      if (params.food) navigation.popTo('PortionPicker', pickerParams);
+      else navigation.replace('PortionPicker', pickerParams);
     } else {
       navigation.goBack();
       showToast({ message: t('foodForm.saved', { name: formatName(food) }) });
