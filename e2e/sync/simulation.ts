@@ -142,7 +142,7 @@ export async function checkSchedule(baseURL: string, schedule: Schedule) {
       );
       expect(device.app.sync.status.getState()).toMatchObject({
         error: null,
-        pendingCount: 0,
+        hasPendingMutations: false,
         rejectedCount: rejectedVersions.length,
       });
       expect(await readRecords(device)).toEqual(

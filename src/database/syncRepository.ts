@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { RecordVersion } from '@/domain/records';
 import type { RepositoryContext } from './recordStore';
 import { outbox, records, syncState } from './schema';
@@ -25,7 +25,8 @@ export interface SyncPage {
 
 export interface SyncSummary {
   isRestored: boolean;
-  /** Records that wait for upload, without the rejected ones. */
+  hasPendingMutations: boolean;
+  /** The user's own changes that wait for upload: a derived best streak is not counted. */
   pendingCount: number;
   rejectedCount: number;
 }
@@ -48,6 +49,23 @@ async function selectState(queries: Queries): Promise<typeof syncState.$inferSel
   const [state] = await queries.select().from(syncState);
   if (!state) throw new Error('sync_state is empty: initialize was not called');
   return state;
+}
+
+async function selectSummary(queries: Queries): Promise<SyncSummary> {
+  const { isRestored } = await selectState(queries);
+  const isPending = eq(outbox.isRejected, false);
+  const countRows = (condition: SQL | undefined): SQL<number> =>
+    sql<number>`count(*) filter (where ${condition})`;
+  const [counts] = await queries
+    .select({
+      mutationCount: countRows(isPending),
+      pendingCount: countRows(and(isPending, ne(records.type, 'bestStreak'))),
+      rejectedCount: countRows(not(isPending)),
+    })
+    .from(outbox)
+    .innerJoin(records, eq(records.id, outbox.recordId));
+  const { mutationCount = 0, pendingCount = 0, rejectedCount = 0 } = counts ?? {};
+  return { isRestored, hasPendingMutations: mutationCount > 0, pendingCount, rejectedCount };
 }
 
 async function selectMutations(
@@ -96,19 +114,7 @@ export function createSyncRepository({ database, createId }: RepositoryContext):
         if (!state) await queries.insert(syncState).values({ deviceId: createId(), isRestored });
       }),
 
-    getSummary: () =>
-      database.read(async (queries) => {
-        const { isRestored } = await selectState(queries);
-        const groups = await queries
-          .select({ isRejected: outbox.isRejected, rowCount: count() })
-          .from(outbox)
-          .groupBy(outbox.isRejected);
-        return {
-          isRestored,
-          pendingCount: groups.find((group) => !group.isRejected)?.rowCount ?? 0,
-          rejectedCount: groups.find((group) => group.isRejected)?.rowCount ?? 0,
-        };
-      }),
+    getSummary: () => database.read(selectSummary),
 
     getUpload: (mutationLimit) =>
       database.read(async (queries) => {

@@ -7,7 +7,7 @@ export async function uploadBeforeSignOut({ repositories, sync }: Account): Prom
   // Deletions that can still be undone are not in the outbox yet.
   await repositories.deletions.purge();
   await sync.refreshStatus();
-  if (sync.status.getState().pendingCount > 0) await sync.synchronize();
+  if (sync.status.getState().hasPendingMutations) await sync.synchronize();
   const { pendingCount, rejectedCount } = sync.status.getState();
   return pendingCount + rejectedCount;
 }

@@ -40,6 +40,7 @@ export async function createSyncEngine(
 ): Promise<SyncEngine> {
   const status = createStore<SyncStatus>(() => ({
     isRestored: false,
+    hasPendingMutations: false,
     pendingCount: 0,
     rejectedCount: 0,
     isSyncing: false,
@@ -92,7 +93,7 @@ export async function createSyncEngine(
       await refreshStatus();
       const downloadProgress = response.cursor / Math.max(response.latestCursor, 1);
       status.setState({ downloadProgress, error: null, failureCount: 0 });
-      if (!response.hasMore && status.getState().pendingCount === 0) break;
+      if (!response.hasMore && !status.getState().hasPendingMutations) break;
     }
     mutationLimit = MAX_MUTATION_COUNT;
   }

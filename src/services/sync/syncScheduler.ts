@@ -16,7 +16,7 @@ export function startSyncScheduler(engine: SyncEngine, database: UserDatabase): 
 
   async function uploadPendingRecords(): Promise<void> {
     await engine.refreshStatus();
-    if (engine.status.getState().pendingCount > 0) await engine.synchronize();
+    if (engine.status.getState().hasPendingMutations) await engine.synchronize();
   }
 
   const unsubscribeFromWrites = database.subscribe((origin) => {

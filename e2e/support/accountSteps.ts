@@ -1,0 +1,30 @@
+import { expect, type Page } from '@playwright/test';
+import { i18n } from '@/i18n';
+import { TEST_PASSWORD } from '../../dev/testLogins';
+import { getButton, getField } from './locators';
+
+const translateToSerbian = i18n.getFixedT('sr');
+
+/** A settings row, whose accessible name continues with its description or value. */
+export function getRow(page: Page, label: string) {
+  return page.getByRole('button', { name: new RegExp(`^${label}`) });
+}
+
+export function openSettings(page: Page, t = translateToSerbian) {
+  return page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+}
+
+export async function submitSignIn(page: Page, email: string, password = TEST_PASSWORD) {
+  await getField(page, 'Imejl').fill(email);
+  await getField(page, 'Lozinka').fill(password);
+  await getButton(page, 'Prijavi se').click();
+}
+
+/** Logs the usual portion of ćevapi for lunch, and returns to Today. */
+export async function logCevapi(page: Page, t = translateToSerbian) {
+  await getButton(page, t('common.addToSlot.lunch')).click();
+  await getField(page, t('addFood.searchLabel')).fill('cevapi');
+  await getButton(page, t('common.addNamed', { name: 'Ćevapi' })).click();
+  await getButton(page, t('common.done')).click();
+  await expect(getField(page, t('addFood.searchLabel'))).toBeHidden();
+}
