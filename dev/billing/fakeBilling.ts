@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { addDays } from 'date-fns';
-import { getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { i18n } from '@/i18n';
 import { getLanguageForDevice, LANGUAGE_LOCALES } from '@/i18n/languages';
 import {
   BillingError,
@@ -38,7 +38,7 @@ export interface FakeBilling extends BillingService {
 }
 
 function createPlan(period: Plan['period'], state: FakeStoreState): Plan {
-  const locale = LANGUAGE_LOCALES[getLanguageForDevice(getLocales()[0].languageCode)];
+  const locale = LANGUAGE_LOCALES[getLanguageForDevice(i18n.language)];
   const price = PRICES[period];
   const format = { style: 'currency', currency: 'RSD', maximumFractionDigits: 0 } as const;
   return {

@@ -8,6 +8,8 @@ import { ProgressRing } from './charts/ProgressRing';
 
 const RING_PROGRESS = 0.75;
 const MAX_RING_SIZE = 176;
+/** Keeps the tiles near a small ring, and clear of a button in the corner. */
+const ARTWORK_WIDTH_RATIO = 2.6;
 
 const TILES = [
   { name: 'burek', position: { left: '8%', top: '14%' }, rotate: '-10deg' },
@@ -26,7 +28,13 @@ export function Hero({ height, children }: PropsWithChildren<{ height: number }>
   return (
     <Gradient style={[styles.hero, { paddingTop: top }]}>
       <LightStatusBar />
-      <View style={[layout.center, { height }]}>
+      <View
+        style={[
+          layout.center,
+          styles.artwork,
+          { height, maxWidth: ringSize * ARTWORK_WIDTH_RATIO },
+        ]}
+      >
         <ProgressRing
           progress={RING_PROGRESS}
           size={ringSize}
@@ -49,14 +57,16 @@ export function Hero({ height, children }: PropsWithChildren<{ height: number }>
             </View>
           </Animated.View>
         ))}
-        {children}
       </View>
+      <View style={[styles.overlay, { top }]}>{children}</View>
     </Gradient>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   hero: { borderBottomLeftRadius: 36, borderBottomRightRadius: 36 },
+  artwork: { width: '100%', alignSelf: 'center' },
+  overlay: { position: 'absolute', right: 0 },
   plate: { borderRadius: RADII.pill, backgroundColor: colors.onAccent },
   tile: { position: 'absolute' },
 }));

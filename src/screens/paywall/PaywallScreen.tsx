@@ -17,10 +17,8 @@ import { PlanList } from './PlanList';
 import { usePaywall, type BlockingState, type Feedback, type Paywall } from './usePaywall';
 
 /** The height of everything below the artwork, at the default text size. */
-const CONTENT_HEIGHT = 486;
+const CONTENT_HEIGHT = 490;
 const HERO_HEIGHT = { min: 72, max: 320 };
-/** The title fits on one line of a narrower window only in a smaller size. */
-const LARGE_TITLE_MIN_WIDTH = 390;
 
 const STATE_ILLUSTRATIONS: Record<BlockingState, string> = {
   pending: 'hourglass',
@@ -68,7 +66,6 @@ function useHeroHeight(): number {
 
 function PaywallContent({ paywall }: { paywall: Paywall }): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const { blockingState, feedback, isExpired } = paywall;
   const notice = feedback && (
     <Notice message={t(`paywall.${feedback}`)} tone={FEEDBACK_TONES[feedback]} />
@@ -95,7 +92,7 @@ function PaywallContent({ paywall }: { paywall: Paywall }): ReactElement {
 
   return (
     <View style={styles.content}>
-      <AppText role="heading" variant={width < LARGE_TITLE_MIN_WIDTH ? 'heading' : 'title'}>
+      <AppText role="heading" variant="title" style={styles.title}>
         {t(isExpired ? 'paywall.expired.title' : 'paywall.title')}
       </AppText>
       {/* A notice replaces the description, so that the plans stay in view on a small phone. */}
@@ -136,8 +133,10 @@ export function PaywallScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  close: { position: 'absolute', top: SPACING.xs, right: SPACING.sm },
+  close: { marginTop: SPACING.xs, marginRight: SPACING.sm },
   content: { flexGrow: 1, paddingTop: SPACING.md },
+  // The largest size at which the title fits on one line at a width of 360.
+  title: { fontSize: 24, lineHeight: 30 },
   description: {
     flexGrow: 1,
     justifyContent: 'center',

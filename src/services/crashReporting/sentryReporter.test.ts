@@ -4,11 +4,9 @@ import { ApiError } from '../api/apiError';
 import { startSentry } from './sentryReporter';
 
 jest.mock('@sentry/react-native', () => {
-  // The SDK starts an interval on import that would keep Jest from exiting.
-  jest.useFakeTimers();
-  const sdk = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
-  return sdk;
+  // The SDK starts intervals, the first on import, that would keep Jest from exiting.
+  jest.useFakeTimers({ advanceTimers: true });
+  return jest.requireActual('@sentry/react-native');
 });
 
 const USER_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';

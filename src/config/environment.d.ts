@@ -1,0 +1,8 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_SENTRY_DSN?: string;
+    EXPO_PUBLIC_OPERATOR_NAME?: string;
+    EXPO_PUBLIC_OPERATOR_EMAIL?: string;
+  }
+}
