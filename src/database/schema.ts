@@ -47,3 +47,9 @@ export const cachedFoods = sqliteTable('cached_foods', {
   id: text('id').primaryKey(),
   food: text('food', { mode: 'json' }).$type<Food>().notNull(),
 });
+
+/**
+ * The logged days that follow an unlogged day, so that a streak of any length is one look-up.
+ * The triggers of streakTriggers.ts keep it current.
+ */
+export const streakStarts = sqliteTable('streak_starts', { date: text('date').primaryKey() });

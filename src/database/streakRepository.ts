@@ -1,6 +1,7 @@
-import { sql } from 'drizzle-orm';
-import { addDays, toLocalDate, type LocalDate } from '@/domain/localDate';
+import { and, desc, eq, exists, lte } from 'drizzle-orm';
+import { addDays, countDaysBetween, toLocalDate, type LocalDate } from '@/domain/localDate';
 import { deriveRecordId, selectRecords, writeRecords, type RepositoryContext } from './recordStore';
+import { records, streakStarts } from './schema';
 import type { Queries } from './userDatabase';
 
 export interface Streak {
@@ -14,15 +15,19 @@ export interface StreakRepository {
 
 /** Counts the consecutive logged days that end on `lastDate`. */
 async function countLoggedDays(queries: Queries, lastDate: LocalDate): Promise<number> {
-  const [row] = await queries.values<[number]>(sql`
-    with recursive days(day) as (
-      select ${lastDate}
-      union all
-      select date(day, '-1 day') from days
-      where exists (select 1 from records where type = 'logEntry' and date = day)
-    )
-    select count(*) - 1 from days`);
-  return row?.[0] ?? 0;
+  const isLogged = exists(
+    queries
+      .select({ id: records.id })
+      .from(records)
+      .where(and(eq(records.type, 'logEntry'), eq(records.date, lastDate))),
+  );
+  const [start] = await queries
+    .select()
+    .from(streakStarts)
+    .where(and(lte(streakStarts.date, lastDate), isLogged))
+    .orderBy(desc(streakStarts.date))
+    .limit(1);
+  return start ? countDaysBetween(start.date, lastDate) + 1 : 0;
 }
 
 async function countCurrentStreak(queries: Queries, today: LocalDate): Promise<number> {

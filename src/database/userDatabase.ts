@@ -4,6 +4,7 @@ import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import migrations from '../../assets/generated/migrations.json';
 import { applyMigrations } from './migrate';
 import type { SqlConnection, SqlValue } from './sqlConnection';
+import { createStreakTriggers } from './streakTriggers';
 
 export type Queries = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
@@ -26,6 +27,7 @@ export interface UserDatabase {
 export async function openUserDatabase(connection: SqlConnection): Promise<UserDatabase> {
   await connection.query('pragma journal_mode = wal', []);
   await applyMigrations(connection, migrations);
+  await createStreakTriggers(connection);
 
   const queries = drizzle(async (sql, parameters: SqlValue[]) => ({
     rows: await connection.query(sql, parameters),
