@@ -34,6 +34,8 @@ runScript(async () => {
   Test logins (password ${TEST_PASSWORD})
   New user           ${NEW_USER_EMAIL}
   Subscriber         ${SUBSCRIBER_EMAIL} (90 days of diary)
+
+  Hold the app's top left corner to control the fake store.
 `);
 
   startNodeProcess([require.resolve('expo/bin/cli'), 'start', 'dev', ...process.argv.slice(2)], {

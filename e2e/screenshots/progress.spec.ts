@@ -9,7 +9,7 @@ describeVariants(({ t, capture }) => {
     await page.getByRole('tab', { name: t('common.tabs.Progress') }).click();
     await capture(page, 'progress');
     await page.getByRole('radio', { name: t('common.dayCount', { count: 30 }) }).click();
-    await page.getByRole('slider').first().click();
+    await page.getByRole('slider', { name: / 30\.$/ }).click();
     await capture(page, 'progress-30-selected');
     await page.getByRole('radio', { name: t('common.dayCount', { count: 90 }) }).click();
     await page.mouse.wheel(0, 2000);

@@ -1,0 +1,33 @@
+import { TEST_PASSWORD } from '../../dev/testLogins';
+import { getEntry, getSearchField } from '../support/diarySteps';
+import { createEmail, expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
+
+test('a new user signs up, subscribes, logs ćevapi and finds them after a restart', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await getButton(page, 'Napravi nalog').click();
+  await getField(page, 'Imejl').fill(createEmail());
+  await getField(page, 'Lozinka').fill(TEST_PASSWORD);
+  await getButton(page, 'Napravi nalog').click();
+  await getButton(page, 'Probaj 7 dana besplatno').click();
+  await page.getByRole('radio', { name: 'Ženski' }).click();
+  await getField(page, 'Godina rođenja').fill('1994');
+  await getField(page, 'Visina').fill('170');
+  await getField(page, 'Težina').fill('64,5');
+  await getButton(page, 'Izračunaj cilj').click();
+  await getButton(page, 'Sačuvaj cilj').click();
+  // The entry must come back from the phone's own database.
+  await page.route('**/sync', (route) => route.abort());
+  await getButton(page, 'Dodaj u ručak').click();
+  await getSearchField(page).fill('ćevapi');
+  await page.getByRole('button', { name: /^Ćevapi 10/ }).click();
+  await getField(page, 'Težina u gramima').fill('200');
+  await getButton(page, 'Dodaj u ručak').click();
+  await expect(getEntry(page, 'Ručak', 'Ćevapi')).toBeVisible();
+
+  await page.reload();
+
+  await expect(getEntry(page, 'Ručak', 'Ćevapi')).toContainText('200 g');
+});
