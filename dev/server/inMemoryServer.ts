@@ -1,5 +1,6 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import { createAccounts, type Accounts } from './accounts';
+import { createEstimates, type Estimates } from './estimates';
 import { createFoods, type Foods } from './foods';
 import { HttpError, matchRoute, type RouteRequest, type Router } from './http';
 import { createRecords, type Records } from './records';
@@ -16,7 +17,7 @@ export interface ReceivedRequest {
   body: unknown;
 }
 
-export interface InMemoryServer extends Router, Accounts, Records, Foods {
+export interface InMemoryServer extends Router, Accounts, Records, Foods, Estimates {
   adapter: AxiosAdapter;
   /** The requests that reached the server, oldest first. */
   requests: ReceivedRequest[];
@@ -107,6 +108,7 @@ export function createInMemoryServer(): InMemoryServer {
     ...accounts,
     ...createRecords(router),
     ...createFoods(router),
+    ...createEstimates(router),
     adapter,
     requests,
     setNetwork: (state, pattern = '.*') => void (network = { state, pattern }),

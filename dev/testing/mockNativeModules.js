@@ -14,3 +14,4 @@ jest.mock(
 // expo-sqlite loads its native module on import; the tests pass in databases of their own.
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-camera', () => require('./fakeCamera'));
+jest.mock('@/services/device/images', () => require('./fakeImages'));

@@ -15,6 +15,7 @@ import { createInMemoryServer } from '../server/inMemoryServer';
 import { openNodeConnection } from '../sqlite/openNodeConnection';
 import { NEW_USER_EMAIL, SUBSCRIBER_EMAIL, TEST_PASSWORD } from '../testLogins';
 import { unencryptedStore } from '../unencryptedStore';
+import { createMemoryImageStore } from './memoryImageStore';
 
 export interface RenderAppOptions {
   /** Defaults to a subscriber. */
@@ -49,6 +50,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     billing: createFakeBilling(async () => email, options.services?.getCurrentTime),
     csvSharing: { shareFile: jest.fn(), deleteFiles: jest.fn() },
     databaseFiles: createMemoryDatabaseFiles(),
+    imageStore: createMemoryImageStore(),
     secureStore: unencryptedStore,
     createId: randomUUID,
     ...options.services,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { RecordWrite } from '@/database/recordStore';
 import { pickFoodItem } from '@/domain/foodItem';
 import type { LoggedItem } from '@/domain/records';
 import { useMainNavigation, type Destination } from '@/navigation/routes';
@@ -11,8 +12,8 @@ import { useSingleFlight } from './useSingleFlight';
 export interface DestinationActions {
   /** "Dodaj u ručak" */
   addLabel: string;
-  /** Adds the items and leaves the sheet open. */
-  addItems: (items: LoggedItem[]) => Promise<Addition | null>;
+  /** Adds the items and leaves the sheet open. `relatedWrites` are saved with diary entries. */
+  addItems: (items: LoggedItem[], relatedWrites?: RecordWrite[]) => Promise<Addition | null>;
   /** Adds the items once, then closes the sheets and offers undo. */
   addAndClose: (items: LoggedItem[]) => void;
   isAdding: boolean;
@@ -34,9 +35,13 @@ export function useDestination(destination: Destination): DestinationActions {
     return { items, undo: () => drafts.setState({ meal }) };
   }
 
-  async function addItems(items: LoggedItem[]): Promise<Addition | null> {
+  async function addItems(
+    items: LoggedItem[],
+    relatedWrites?: RecordWrite[],
+  ): Promise<Addition | null> {
     if (destination.kind === 'meal') return addToMealDraft(items);
-    const addition = await logItems({ date: destination.date, slot: destination.slot, items });
+    const { date, slot } = destination;
+    const addition = await logItems({ date, slot, items, relatedWrites });
     if (addition) selectDate(destination.date);
     return addition;
   }

@@ -17,6 +17,8 @@ export interface Formatter {
   formatMacros: (nutrition: Nutrition) => string;
   /** "kriške" for a `quantity` of 2. */
   formatPortionLabel: (portion: Portion, quantity?: number) => string;
+  /** "2 kriške" for a weight of two portions. */
+  formatPortionCount: (portion: Portion, grams: number) => string;
   /** "2 kriške · 60 g" */
   formatAmount: (amount: Amount) => string;
   /** The item's amount, or its macros when it has no weight. */
@@ -84,13 +86,17 @@ export function createFormatter(language: Language): Formatter {
     return category === 'few' ? plurals.fewLocal : plurals.otherLocal;
   }
 
-  function formatAmount({ grams, portion }: Amount): string {
-    if (!portion) return formatGrams(grams);
+  function formatPortionCount(portion: Portion, grams: number): string {
     const quantity = roundTo(grams / portion.grams, 2);
     const label = formatPortionLabel(portion, quantity);
     const count = formatNumber(quantity, 2);
     const multiplier = quantity === 1 ? '' : `${count} × `;
-    return `${portion.plurals ? `${count} ` : multiplier}${label} · ${formatGrams(grams)}`;
+    return `${portion.plurals ? `${count} ` : multiplier}${label}`;
+  }
+
+  function formatAmount({ grams, portion }: Amount): string {
+    if (!portion) return formatGrams(grams);
+    return `${formatPortionCount(portion, grams)} · ${formatGrams(grams)}`;
   }
 
   function formatMacros({ proteinG, carbsG, fatG }: Nutrition): string {
@@ -106,6 +112,7 @@ export function createFormatter(language: Language): Formatter {
     formatNumber,
     formatGrams,
     formatPortionLabel,
+    formatPortionCount,
     formatAmount,
     formatInput: (value) => inputFormat.format(value),
     formatKcal: (kcal) => `${formatNumber(kcal)}\u00a0kcal`,

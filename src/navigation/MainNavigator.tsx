@@ -11,6 +11,7 @@ import { MealBuilderScreen } from '@/screens/meals/MealBuilderScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { PortionPickerScreen } from '@/screens/portion/PortionPickerScreen';
 import { WeightsScreen } from '@/screens/progress/WeightsScreen';
+import { ReviewScreen } from '@/screens/review/ReviewScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { SyncScreen } from '@/screens/sync/SyncScreen';
@@ -50,6 +51,7 @@ export function MainNavigator({ hasTarget }: { hasTarget: boolean }): ReactEleme
           <Stack.Screen name="AddFood" component={AddFoodScreen} />
           <Stack.Screen name="PortionPicker" component={PortionPickerScreen} />
           <Stack.Screen name="FoodForm" component={FoodFormScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
           <Stack.Screen name="MealBuilder" component={MealBuilderScreen} />
           <Stack.Screen name="QuickEntry" component={QuickEntryScreen} />
           <Stack.Screen name="EntryEdit" component={EntryEditScreen} />

@@ -2,6 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { Amount, Food, InputMethod, Nutrition } from '@tanjir/food-core';
 import type { DiaryLocation, LogEntry } from '@/domain/records';
+import type { Estimate } from '@/services/api/estimatesApi';
 
 /** Where chosen foods go: into the diary, or into the meal being built. */
 export type Destination = ({ kind: 'diary' } & DiaryLocation) | { kind: 'meal' };
@@ -44,6 +45,13 @@ export interface FoodFormParams {
   logging?: LoggingParams;
 }
 
+export interface ReviewParams {
+  destination: Destination;
+  /** A ready text or photo estimate. */
+  estimate: Estimate;
+  photoUri?: string;
+}
+
 // React Navigation requires type aliases, not interfaces, for route lists.
 export type LegalRoutes = {
   Terms: undefined;
@@ -74,6 +82,7 @@ export type MainRoutes = LegalRoutes & {
   AddFood: AddFoodParams;
   PortionPicker: LoggingParams & { food: Food; amount: Amount };
   FoodForm: FoodFormParams;
+  Review: ReviewParams;
   MyFoods: undefined;
   /** With a destination, saving continues to My Meals there. */
   MealBuilder: { destination?: Destination };

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createQuickItem } from '@/domain/foodItem';
 import { createInMemoryServer } from '../../dev/server/inMemoryServer';
 import { createMemorySecureStore } from '../../dev/sync/nodeDevice';
+import { createMemoryImageStore } from '../../dev/testing/memoryImageStore';
 import { createMemoryDatabaseFiles } from '../../dev/testing/renderApp';
 import { closeAccount, openAccount } from './account';
 import { logIn } from './api/authApi';
@@ -59,6 +60,7 @@ beforeEach(async () => {
     http: { adapter: server.adapter },
     csvSharing: { deleteFiles: jest.fn() },
     databaseFiles: createMemoryDatabaseFiles(),
+    imageStore: createMemoryImageStore(),
     secureStore: createMemorySecureStore(),
     createId: randomUUID,
   };
@@ -149,6 +151,7 @@ describe('account deletion', () => {
   it.each([
     ['secureStore', 'deleteItemAsync'],
     ['databaseFiles', 'deleteUserDatabase'],
+    ['imageStore', 'deleteImages'],
     ['csvSharing', 'deleteFiles'],
   ])('finishes at the next launch when the app was killed in %s.%s', async (service, method) => {
     jest.spyOn(services[service], method).mockImplementationOnce(() => {

@@ -18,6 +18,7 @@ export function completeErasure(runtime: Runtime): Promise<void> {
     await (await databaseFiles.openUserDatabase(erasureUserId)).close();
     await databaseFiles.deleteUserDatabase(erasureUserId);
     await deleteDrafts(erasureUserId);
+    runtime.imageStore.deleteImages(erasureUserId);
     await deleteEntitlementCache(erasureUserId);
     runtime.csvSharing.deleteFiles();
     await clearErasureMark();

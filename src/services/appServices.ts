@@ -29,12 +29,27 @@ export interface CsvSharing {
   deleteFiles: () => void;
 }
 
+/** Each account's draft images. Callers keep file names, since iOS moves an app's directory. */
+export interface ImageStore {
+  /** Moves the file at `temporaryUri` into the store. */
+  saveImage: (userId: string, fileName: string, temporaryUri: string) => Promise<void>;
+  /** Returns null when the file does not exist. */
+  getImageUri: (userId: string, fileName: string) => string | null;
+  /** Returns the value that uploads the JPEG at `uri` as a field of a FormData. */
+  createFormPart: (uri: string) => Promise<Blob>;
+  deleteImage: (userId: string, fileName: string) => void;
+  deleteImages: (userId: string) => void;
+  /** Deletes a copy that the camera or the picker made; ignores a file outside the app's cache. */
+  deleteCachedFile: (uri: string) => void;
+}
+
 /** Everything that the entry point supplies to the app. */
 export interface AppServices {
   http: Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>;
   billing: BillingService;
   csvSharing: CsvSharing;
   databaseFiles: DatabaseFiles;
+  imageStore: ImageStore;
   secureStore: SecureStore;
   DatePicker: ComponentType<DatePickerProps>;
   /** Opens the app's page in the phone's settings. */

@@ -7,6 +7,9 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Addition } from '@/hooks/useLogItems';
 import { ADD_FOOD_METHODS, type AddFoodMethod, type MainScreenProps } from '@/navigation/routes';
 import { BarcodeTab } from '@/screens/barcode/BarcodeTab';
+import { LabelTab } from '@/screens/estimates/LabelTab';
+import { PhotoTab } from '@/screens/estimates/PhotoTab';
+import { TextTab } from '@/screens/estimates/TextTab';
 import { MyMealsTab } from '@/screens/meals/MyMealsTab';
 import { AdditionFooter } from './AdditionFooter';
 import type { MethodTabProps } from './methodTabProps';
@@ -16,9 +19,9 @@ import { SearchTab } from './SearchTab';
 const METHOD_TABS: Record<AddFoodMethod, ComponentType<MethodTabProps>> = {
   search: SearchTab,
   barcode: BarcodeTab,
-  photo: SearchTab,
-  label: SearchTab,
-  text: SearchTab,
+  photo: PhotoTab,
+  label: LabelTab,
+  text: TextTab,
   meal: MyMealsTab,
 };
 

@@ -2,7 +2,9 @@ import type { Food } from '@tanjir/food-core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, FormField, Notice, Panel, Sheet } from '@/components/base';
+import { Button, FormField, Notice, Sheet } from '@/components/base';
+import { DiscardPanel } from '@/components/DiscardPanel';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { MainScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
 import { BarcodeField } from './BarcodeField';
@@ -10,7 +12,6 @@ import { createFoodData } from './foodFormValues';
 import { NutritionFields } from './NutritionFields';
 import { PortionFields } from './PortionFields';
 import { useDeleteFood } from './useDeleteFood';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useFoodForm } from './useFoodForm';
 import { useSaveFood } from './useSaveFood';
 
@@ -82,19 +83,7 @@ export function FoodFormScreen({ route, navigation }: MainScreenProps<'FoodForm'
           onPress={() => deleteAndClose(food)}
         />
       )}
-      {guard.isConfirming && (
-        <Panel title={t('foodForm.discard.title')} onClose={guard.cancelDiscard}>
-          <AppText color="textSecondary">{t('foodForm.discard.message')}</AppText>
-          <View style={layout.tightStack}>
-            <Button label={t('foodForm.discard.keep')} onPress={guard.cancelDiscard} />
-            <Button
-              label={t('foodForm.discard.confirm')}
-              variant="danger"
-              onPress={guard.confirmDiscard}
-            />
-          </View>
-        </Panel>
-      )}
+      <DiscardPanel guard={guard} />
     </Sheet>
   );
 }

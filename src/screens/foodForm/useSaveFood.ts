@@ -1,6 +1,7 @@
 import { getUsualAmount, type Food } from '@tanjir/food-core';
 import { useTranslation } from 'react-i18next';
 import type { CustomFoodData } from '@/domain/records';
+import { useEstimateOutcome } from '@/hooks/useEstimateOutcome';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalMutation } from '@/hooks/useLocalData';
 import { useSingleFlight, type SingleFlight } from '@/hooks/useSingleFlight';
@@ -16,6 +17,7 @@ export function useSaveFood(
   const { t } = useTranslation();
   const { formatName } = useFormatter();
   const navigation = useMainNavigation();
+  const markLabelSaved = useEstimateOutcome('label', params.label && params.logging?.estimateId);
 
   const saveFood = useLocalMutation(async ({ foods }, data: CustomFoodData) =>
     params.food
@@ -38,6 +40,7 @@ export function useSaveFood(
   return useSingleFlight(async (data: CustomFoodData) => {
     const food = await saveFood.mutateAsync(data);
     playHaptic('success');
+    if (params.label) markLabelSaved();
     onSaved();
     continueWithFood(food);
     return true;
