@@ -42,7 +42,7 @@ async function evaluateSearch(): Promise<void> {
   const { foods, products } = readCatalog(CATALOG_DIRECTORY);
   const catalog = [...foods, ...products];
   const appEngine = createAppEngine(catalog);
-  const baselines = values.misses
+  const baselines: Record<string, SearchEngine> = values.misses
     ? {}
     : { 'SQLite FTS5 prefix': createFtsEngine(catalog), 'Fuse.js': createFuseEngine(catalog) };
   const tableRows = [];

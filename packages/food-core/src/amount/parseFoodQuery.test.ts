@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import { array, assert, constantFrom, property } from 'fast-check';
 import { parseFoodQuery } from './parseFoodQuery.ts';
 
 describe('parseFoodQuery', () => {
@@ -18,6 +18,7 @@ describe('parseFoodQuery', () => {
     ['pola bureka', 'bureka', 0.5, null],
     ['jedna i po banana', 'banana', 1.5, null],
     ['2 ½ čajne žličice cimeta', 'cimeta', 2.5, 'teaspoon'],
+    ['1 i 1/2 šolja brašna', 'brašna', 1.5, 'cup'],
     ['tri četvrtine šolje mleka', 'mleka', 0.75, 'cup'],
     ['2 pune kašike meda', 'meda', 2, 'tablespoon'],
     ['parče pogače', 'pogače', 1, 'slice'],
@@ -55,21 +56,9 @@ describe('parseFoodQuery', () => {
   });
 
   it('returns a part of the text and a positive finite quantity for any input', () => {
-    const pieces = fastCheck.constantFrom(
-      '2',
-      '0',
-      ',',
-      '/',
-      'x',
-      'g',
-      'pola',
-      'i po',
-      'sir',
-      ' ',
-      '%',
-    );
-    fastCheck.assert(
-      fastCheck.property(fastCheck.array(pieces), (parts) => {
+    const pieces = constantFrom('2', '0', ',', '/', 'x', 'g', 'pola', 'i po', 'sir', ' ', '%');
+    assert(
+      property(array(pieces), (parts) => {
         const { foodText, amount } = parseFoodQuery(parts.join(''));
         expect(parts.join('')).toContain(foodText);
         expect(amount === null || (amount.quantity > 0 && amount.quantity < Infinity)).toBe(true);

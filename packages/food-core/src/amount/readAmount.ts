@@ -90,13 +90,17 @@ function readNumber(tokens: readonly Token[], index: number): Reading<number> | 
   const fraction = readFraction(tokens, index);
   const whole = readWholeNumber(tokens, index);
   if (fraction !== null || whole === null) return fraction;
-  const nextFraction = readFraction(tokens, whole.endIndex);
+  // "1 i 1/2" is one number, but "jedan i pola hleba" starts another food.
+  const hasConjunction =
+    getText(tokens, whole.endIndex) === 'i' && tokens[whole.endIndex + 1]?.kind !== 'word';
+  const fractionIndex = whole.endIndex + Number(hasConjunction);
+  const nextFraction = readFraction(tokens, fractionIndex);
   if (nextFraction === null) {
     const half = readHalfSuffix(tokens, whole.endIndex);
     return { value: whole.value + half.value, endIndex: half.endIndex };
   }
   // "tri četvrtine" multiplies, "2 ½" adds.
-  const isWord = tokens[whole.endIndex]?.kind === 'word';
+  const isWord = tokens[fractionIndex]?.kind === 'word';
   const value = isWord ? whole.value * nextFraction.value : whole.value + nextFraction.value;
   return { value, endIndex: nextFraction.endIndex };
 }

@@ -24,6 +24,7 @@ const FOODS = {
   badema: createFood(['handful', 'šaka', 30], ['piece', 'zrno', 1.2]),
   čokolade: createFood(['slice', 'red', 17], ['pack', 'tabla', 100]),
   supe: createFood(['plate', 'tanjir', 300]),
+  namaza: createFood(['serving', 'Tegla', 300], ['serving', 'Kašika', 22]),
   proizvoda: createFood(),
 };
 
@@ -46,6 +47,7 @@ describe('resolveAmount', () => {
     ['30 badema', 36, 'zrno'],
     ['150 jabuke', 150, undefined],
     ['2 supe', 600, 'tanjir'],
+    ['2 kašike namaza', 44, 'Kašika'],
   ])('resolves %s to %d g', (text, grams, labelLocal) => {
     const amount = resolveText(text);
     expect([amount.grams, amount.portion?.labelLocal]).toEqual([grams, labelLocal]);

@@ -2,7 +2,7 @@ import { BOUNDS } from '../bounds.ts';
 import type { Amount, Food, Portion, PortionUnit } from '../food.ts';
 import { roundTo } from '../nutrition.ts';
 import { normalizeText } from '../text/normalizeText.ts';
-import type { AmountSize } from './amountVocabulary.ts';
+import { type AmountSize, UNIT_WORDS } from './amountVocabulary.ts';
 import type { ParsedAmount } from './readAmount.ts';
 
 export interface ConvertedAmount extends Amount {
@@ -22,7 +22,10 @@ const UNIT_MILLILITERS: Partial<Record<PortionUnit, number>> = {
   ladle: 125,
   shot: 40,
 };
-const LABEL_MILLILITERS: Partial<Record<string, number>> = { soljica: 100, krigla: 500 };
+const LABEL_MILLILITERS = new Map<string | null, number>([
+  ['soljica', 100],
+  ['krigla', 500],
+]);
 
 /** Portions that stand in for a missing one, best first. */
 const SUBSTITUTE_UNITS: Partial<Record<PortionUnit, PortionUnit[]>> = {
@@ -64,8 +67,18 @@ const MAX_SMALL_PIECE_GRAMS = 10;
 /** A slice of a food whose piece is heavier than this is not the whole piece. */
 const MAX_SLICE_GRAMS = 260;
 
-function hasLabel(portion: Portion, label: string): boolean {
-  return normalizeText(portion.labelLocal).split(' ')[0] === label;
+function getLabelWord(portion: Portion): string {
+  return normalizeText(portion.labelLocal).split(' ')[0] ?? '';
+}
+
+function hasLabel(portion: Portion, label: string | null): boolean {
+  return getLabelWord(portion) === label;
+}
+
+/** A user's own portion is a serving, but its label can name a unit: "kašika". */
+function hasUnit(portion: Portion, unit: PortionUnit): boolean {
+  if (portion.unit === unit) return true;
+  return portion.unit === 'serving' && UNIT_WORDS.get(getLabelWord(portion))?.unit === unit;
 }
 
 function getPortionSize(portion: Portion): AmountSize | null {
@@ -75,7 +88,7 @@ function getPortionSize(portion: Portion): AmountSize | null {
 }
 
 function findPortion(food: PortionedFood, unit: PortionUnit): Portion | undefined {
-  const portions = food.portions.filter((portion) => portion.unit === unit);
+  const portions = food.portions.filter((portion) => hasUnit(portion, unit));
   return portions.find((portion) => getPortionSize(portion) === null) ?? portions[0];
 }
 
@@ -89,8 +102,7 @@ function multiplyPortion(portion: Portion, amount: ParsedAmount, food: Portioned
 }
 
 function getPortionMilliliters(portion: Portion): number | undefined {
-  const label = normalizeText(portion.labelLocal).split(' ')[0] ?? '';
-  return LABEL_MILLILITERS[label] ?? UNIT_MILLILITERS[portion.unit];
+  return LABEL_MILLILITERS.get(getLabelWord(portion)) ?? UNIT_MILLILITERS[portion.unit];
 }
 
 function convertVolume(milliliters: number, food: PortionedFood): ConvertedAmount {
@@ -121,7 +133,7 @@ function convertCountedServing(quantity: number, food: PortionedFood): Converted
 
 function convertCount(amount: ParsedAmount, food: PortionedFood): ConvertedAmount | null {
   const { quantity } = amount;
-  const fractionLabel = FRACTION_LABELS.get(quantity) ?? '';
+  const fractionLabel = FRACTION_LABELS.get(quantity) ?? null;
   const fractionPortion = food.portions.find((portion) => hasLabel(portion, fractionLabel));
   if (fractionPortion) {
     return { grams: fractionPortion.grams, portion: fractionPortion, isApproximate: false };
@@ -151,15 +163,15 @@ function findExactPortion(
   food: PortionedFood,
 ): Portion | undefined {
   const [usualPortion] = food.portions;
-  const labeledPortion = food.portions.find((portion) => hasLabel(portion, label ?? ''));
+  const labeledPortion = food.portions.find((portion) => hasLabel(portion, label));
   if (labeledPortion) return labeledPortion;
   // "Komad hleba" and "komad torte" are slices.
   if (unit === 'piece' && label === null && usualPortion?.unit === 'slice') return usualPortion;
   const portion = findPortion(food, unit);
-  const milliliters = LABEL_MILLILITERS[label ?? ''] ?? UNIT_MILLILITERS[unit];
-  const isOtherVessel = portion && getPortionMilliliters(portion) !== milliliters;
+  const milliliters = LABEL_MILLILITERS.get(label) ?? UNIT_MILLILITERS[unit];
+  const isOtherVessel = portion?.unit === unit && getPortionMilliliters(portion) !== milliliters;
   // A "šolja" of coffee is the food's own "šoljica", but a "šoljica" of milk is not its "šolja".
-  return isOtherVessel === true && portion !== usualPortion ? undefined : portion;
+  return isOtherVessel && portion !== usualPortion ? undefined : portion;
 }
 
 function convertHouseholdUnit(
@@ -171,7 +183,7 @@ function convertHouseholdUnit(
   if (portion) return { ...multiplyPortion(portion, amount, food), isApproximate: false };
 
   const count = amount.quantity * (amount.size === null ? 1 : SIZE_FACTORS[amount.size]);
-  const milliliters = LABEL_MILLILITERS[amount.portionLabel ?? ''] ?? UNIT_MILLILITERS[unit];
+  const milliliters = LABEL_MILLILITERS.get(amount.portionLabel) ?? UNIT_MILLILITERS[unit];
   if (milliliters !== undefined) return convertVolume(milliliters * count, food);
 
   const substitute = (SUBSTITUTE_UNITS[unit] ?? [])

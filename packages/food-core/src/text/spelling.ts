@@ -8,7 +8,7 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [/w/g, 'v'],
   [/x/g, 'ks'],
   [/y/g, 'i'],
-  [/([a-z])\1/g, '$1'],
+  [/([b-z])\1/g, '$1'],
   // Ijekavian reflexes inside a word: mlijeko, hljeb, sjemenke.
   [/([^aeiou])i?je(?=[^m]|m.)/g, '$1e'],
   // The western h for v: kuhano, suho.

@@ -22,7 +22,7 @@ const DESCRIPTORS = createWordSet(`
   topl hladn mlak vruć rendan izrendan narendan riban nariban seckan sjeckan iseckan naseckan
   nasjeckan isečen sečen narezan rezan oljušten oguljen očišćen opran oceđen ocijeđen prosejan
   otopljen rastopljen umućen izgnječen smrznut zamrznut organsk bio mesnat glatk oštr
-  kravlj gotov mm masnoć masnoće tip
+  sobn temperatur veličin kravlj gotov mm masnoć masnoće tip
   fresh raw plain homemade regular whole large big small medium ripe hot cold warm frozen organic
   sliced chopped grated diced peeled melted
 `);

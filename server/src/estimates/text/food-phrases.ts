@@ -24,6 +24,8 @@ export interface FoodPhrase {
   match: FoodMatch | null;
   /** True when the match ignores a word that may matter. */
   isPartial: boolean;
+  /** True for a food that "sa" adds to the one before it. */
+  isAccompaniment?: boolean;
 }
 
 const AND_WORDS: ReadonlySet<string> = new Set(['i', 'and', '&']);
@@ -166,8 +168,11 @@ export function splitFoodPhrases(
     }
     const longestName =
       index === 0 && isFirstPartSeparate ? null : matchLongestName(parts.slice(index), matchFood);
-    if (longestName !== null) phrases.push(longestName.phrase);
-    else phrases.push(...matchSinglePart(trimConnectors(part), matchFood));
+    const newPhrases = longestName
+      ? [longestName.phrase]
+      : matchSinglePart(trimConnectors(part), matchFood);
+    const isAccompaniment = WITH_WORDS.has(part[0]?.text ?? '');
+    phrases.push(...newPhrases.map((phrase) => ({ ...phrase, isAccompaniment })));
     index += longestName?.partCount ?? 1;
   }
   return phrases;

@@ -72,7 +72,7 @@ export function estimateAmount(
   const amounts = applyBottleSize(item, food);
   const [first, second] = amounts.filter(({ ingredientWords }) => ingredientWords === null);
   const ingredientCount = amounts.find(({ ingredientWords }) => ingredientWords !== null);
-  if (ingredientCount?.ingredientWords && first?.amount.unit == null) {
+  if (ingredientCount?.ingredientWords && (first === undefined || first.amount.unit === null)) {
     const [ingredient] = splitFoodPhrases(ingredientCount.ingredientWords, matchFood);
     const { grams } = convertItemAmount(ingredientCount.amount, ingredient?.match?.food ?? null);
     return { grams: grams * (first?.amount.quantity ?? 1), portion: null, isApproximate: true };

@@ -85,7 +85,8 @@ function groupChunks(chunks: Chunk[], matchFood: FoodMatcher): Mention[] {
       return;
     }
     const countsIngredient =
-      mention.words.at(-1)?.text === 'od' &&
+      hasWords(mention) &&
+      (mention.words.at(-1)?.text === 'od' || tokens[0]?.text === 'jednog') &&
       amount.unit === null &&
       startsWithWord(chunks[index + 1]);
     if (!countsIngredient && !isAmountOfMention(mention, chunks.slice(index), matchFood))

@@ -62,6 +62,8 @@ function measureFiller(tokens: readonly Token[], index: number): number {
     ];
     return pairs.some((pair) => OCCASION_NAME_PATTERN.test(pair)) ? 0 : 1;
   }
+  // "Na kocke" and "na listiće" say how a food is cut.
+  if (word === 'na' && isUnitWord(getText(tokens, index + 1))) return 2;
   if (PREPOSITIONS.has(word) || ARTICLES.has(word) || word === 'at' || word === 'oko') {
     const length =
       word === 'oko' ? measureNumericFiller(tokens, index + 1) : measureFiller(tokens, index + 1);

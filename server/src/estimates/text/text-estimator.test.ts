@@ -33,6 +33,7 @@ describe('splitting', () => {
     ['krompir i salata', ['Krompir, kuvani', 'Mešana salata']],
     ['2 eggs and bacon', ['Jaje 110', 'Slanina']],
     ['kafa (10 g šećera)', ['Domaća kafa', 'Šećer 10']],
+    ['čaj sa limunom, 200 ml', ['Biljni čaj 200', 'Limun']],
     ['po 100 g sira i šunke', ['Beli sir 100', 'Šunka 100']],
     ['Za doručak sam pojeo jabuku, a u 14:30 bananu.', ['Jabuka', 'Banana']],
     ['I had an apple for breakfast', ['Jabuka 170']],
@@ -50,6 +51,7 @@ describe('splitting', () => {
     ['pica 4 sira', 'Pica sa četiri sira'],
     ['200 g brašna tip 400', 'Pšenično brašno, belo 200'],
     ['3u1', 'Kafa 3 u 1, kesica'],
+    ['500 g šampinjona, isečenih na listiće', 'Šampinjoni 500'],
     ['omlet od 3 jaja', 'Omlet 165'],
     ['50 g putera ili margarina', 'Puter 50'],
     ['1 jaje za premazivanje', 'Jaje 55'],
@@ -134,10 +136,16 @@ describe('matching', () => {
     expect(estimate('tanjir boranije')[0].food.isRecipe).toBe(true);
   });
 
+  it.each([
+    ['konzerva graška', 'Grašak, iz konzerve'],
+    ['sok od 2 limuna', 'Sok od limuna'],
+  ])('refines the food of %j by its amount', (text, nameLocal) => {
+    expect(estimate(text)).toMatchObject([{ food: { nameLocal } }]);
+  });
+
   it('matches a custom food', () => {
-    const { aliases, popularity, ...food } = foods[0];
     const customFood = {
-      ...food,
+      ...foods[0],
       id: 'own',
       source: 'custom',
       name: 'Bakina žuta pita',

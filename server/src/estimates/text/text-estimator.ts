@@ -11,11 +11,11 @@ import {
   getUsualAmount,
   isInRange,
   MATCH_QUALITY,
-  type ParsedAmount,
   roundTo,
 } from '@tanjir/food-core';
 import { createFoodMatcher, type FoodMatcher, MIN_CERTAIN_NAME_COVERAGE } from './food-matcher.js';
 import { type FoodPhrase, splitFoodPhrases } from './food-phrases.js';
+import { selectFood } from './food-selection.js';
 import { estimateAmount, UNKNOWN_FOOD } from './item-amount.js';
 import { findMentions, type Mention, type WrittenAmount } from './mentions.js';
 import { splitSegments } from './segments.js';
@@ -43,8 +43,6 @@ interface EstimateContext {
 }
 
 const ALTERNATIVE_COUNT = 4;
-const DISH_UNITS: ReadonlySet<unknown> = new Set(['plate', 'ladle']);
-const MAX_DISH_SCORE_GAP = 30;
 
 function rateConfidence(
   phrase: FoodPhrase,
@@ -58,29 +56,13 @@ function rateConfidence(
   return isCertainFood && !amount.isApproximate ? 'high' : 'medium';
 }
 
-/** A plate or ladle of "boranija" is the cooked dish, not the vegetable. */
-function selectFood(
-  phrase: FoodPhrase,
-  amount: ParsedAmount | null,
-  matchFood: FoodMatcher,
-): Food | null {
-  const { match } = phrase;
-  if (match === null) return null;
-  const isServed = (food: Food): boolean => food.portions.some(({ unit }) => DISH_UNITS.has(unit));
-  if (!DISH_UNITS.has(amount?.unit) || isServed(match.food)) return match.food;
-  const dish = matchFood(phrase.words).plausibleMatches.find(
-    ({ food, score }) => isServed(food) && match.score - score <= MAX_DISH_SCORE_GAP,
-  );
-  return (dish ?? match).food;
-}
-
 function createItem(
   phrase: FoodPhrase,
   amounts: WrittenAmount[],
   { text, matchFood }: EstimateContext,
 ): TextItem {
   const { words } = phrase;
-  const food = selectFood(phrase, amounts[0]?.amount ?? null, matchFood);
+  const food = selectFood(phrase, amounts, matchFood);
   const amount = estimateAmount({ words, amounts }, food, matchFood);
   const { grams, portion } = amount ?? getUsualAmount(food ?? UNKNOWN_FOOD);
   const amountTokens = amounts.flatMap(({ tokens, ingredientWords }) => [
@@ -102,13 +84,22 @@ function createItem(
   };
 }
 
-/** Returns the index of the phrase before the amount, or 0 for an amount that opens the mention. */
-function findMeasuredPhraseIndex(phrases: FoodPhrase[], { tokens }: WrittenAmount): number {
+/**
+ * Returns the index of the phrase before the amount, or 0 for an amount that opens the mention.
+ * After a comma, the amount skips accompaniments: "čaj sa limunom, 200 ml".
+ */
+function findMeasuredPhraseIndex(
+  phrases: FoodPhrase[],
+  { tokens }: WrittenAmount,
+  text: string,
+): number {
   const amountStart = tokens[0]?.start ?? 0;
-  return Math.max(
-    0,
-    phrases.findLastIndex(({ words }) => (words[0]?.start ?? 0) < amountStart),
+  const isAfterComma = text.slice(0, amountStart).trimEnd().endsWith(',');
+  const index = phrases.findLastIndex(
+    ({ words, isAccompaniment }) =>
+      (words[0]?.start ?? 0) < amountStart && !(isAfterComma && isAccompaniment === true),
   );
+  return Math.max(0, index);
 }
 
 function createItems({ words, amounts }: Mention, context: EstimateContext): TextItem[] {
@@ -119,7 +110,8 @@ function createItems({ words, amounts }: Mention, context: EstimateContext): Tex
   const isAmountShared = amounts.length === 1 && firstAmount?.tokens[0]?.text === 'po';
   return phrases.map((phrase, index) => {
     const phraseAmounts = amounts.filter(
-      (amount) => isAmountShared || findMeasuredPhraseIndex(phrases, amount) === index,
+      (amount) =>
+        isAmountShared || findMeasuredPhraseIndex(phrases, amount, context.text) === index,
     );
     return createItem(phrase, phraseAmounts, context);
   });
@@ -127,8 +119,10 @@ function createItems({ words, amounts }: Mention, context: EstimateContext): Tex
 
 export function createTextEstimator(catalogFoods: CatalogFood[]): TextEstimator {
   const catalogIndex = createMemoryIndex(catalogFoods, stemmer);
+  // The index fills one initial letter at a time; no request should wait for that.
+  catalogIndex.findTermEntries([...'abcdefghijklmnopqrstuvz']);
   return {
-    estimateText(text, customFoods) {
+    estimateText(text, customFoods): TextItem[] {
       const matchFood = createFoodMatcher([createMemoryIndex(customFoods, stemmer), catalogIndex]);
       return findMentions(splitSegments(text), matchFood).flatMap((mention) =>
         createItems(mention, { text, matchFood }),

@@ -1,0 +1,56 @@
+import { type Food, getNormalizedWords, type PortionUnit } from '@tanjir/food-core';
+import {
+  type FoodMatch,
+  type FoodMatcher,
+  isPackagedProduct,
+  type MatchResult,
+} from './food-matcher.js';
+import type { FoodPhrase } from './food-phrases.js';
+import type { WrittenAmount } from './mentions.js';
+
+const MAX_DISH_SCORE_GAP = 30;
+
+function hasPortion(food: Food, units: readonly PortionUnit[]): boolean {
+  return food.portions.some(({ unit }) => units.includes(unit));
+}
+
+/** A plate or ladle of "boranija" is the cooked dish, not the vegetable. */
+function findDish(match: FoodMatch, { plausibleMatches }: MatchResult): Food | undefined {
+  return [match, ...plausibleMatches].find(
+    ({ food, score }) =>
+      hasPortion(food, ['plate', 'ladle']) && match.score - score <= MAX_DISH_SCORE_GAP,
+  )?.food;
+}
+
+/** A can of "grašak" is "Grašak, iz konzerve". */
+function findCannedFood(match: FoodMatch, { rankedFoods }: MatchResult): Food | undefined {
+  const [firstWord] = getNormalizedWords(match.food.nameLocal);
+  return [match.food, ...rankedFoods].find(
+    (food) =>
+      hasPortion(food, ['can']) &&
+      !isPackagedProduct(food) &&
+      getNormalizedWords(food.nameLocal)[0] === firstWord,
+  );
+}
+
+/** Returns the food of `phrase`, refined by what its amount says about it. */
+export function selectFood(
+  phrase: FoodPhrase,
+  amounts: readonly WrittenAmount[],
+  matchFood: FoodMatcher,
+): Food | null {
+  const { match, words } = phrase;
+  const [writtenAmount] = amounts;
+  if (match === null || writtenAmount === undefined) return match?.food ?? null;
+  const { amount, ingredientWords } = writtenAmount;
+  if (ingredientWords !== null) {
+    // "Sok od 2 limuna" is "Sok od limuna".
+    const namedMatch = matchFood([...words, ...ingredientWords]).completeMatch;
+    return namedMatch?.nameCoverage === 1 && !isPackagedProduct(namedMatch.food)
+      ? namedMatch.food
+      : match.food;
+  }
+  if (amount.unit === 'can') return findCannedFood(match, matchFood(words)) ?? match.food;
+  const isDishUnit = amount.unit === 'plate' || amount.unit === 'ladle';
+  return (isDishUnit ? findDish(match, matchFood(words)) : undefined) ?? match.food;
+}
