@@ -43,8 +43,10 @@ describeVariants(({ t, capture }) => {
       request.postDataJSON().mutations.length > 0 ? route.abort() : route.continue(),
     );
     await logCevapi(page, t);
+    const indicator = getRow(page, t('sync.state.unavailable'));
+    await indicator.scrollIntoViewIfNeeded();
     await capture(page, 'today-pending');
-    await getRow(page, t('sync.state.unavailable')).click();
+    await indicator.click();
     await capture(page, 'sync-pending');
     await getButton(page, t('common.back')).click();
     await openSettings(page, t);
@@ -67,8 +69,10 @@ describeVariants(({ t, capture }) => {
       return route.continue({ postData });
     });
     await logCevapi(page, t);
+    const indicator = getRow(page, t('sync.state.rejected'));
+    await indicator.scrollIntoViewIfNeeded();
     await capture(page, 'today-rejected');
-    await getRow(page, t('sync.state.rejected')).click();
+    await indicator.click();
     await capture(page, 'sync-rejected');
     await getButton(page, t('sync.discard')).click();
     await capture(page, 'sync-discard');

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/base';
+import { AppText, Button, Notice } from '@/components/base';
 import { useApiErrorMessage } from '@/hooks/useApiErrorMessage';
 import { useResetCodeRequest } from './useResetCodeRequest';
 
@@ -24,18 +24,19 @@ export function ResendCodeButton({ email }: { email: string }): ReactElement {
     <>
       {isSuccess && <Notice tone="success" message={t('settings.passwordReset.resent')} />}
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <Button
-        isSmall
-        variant="text"
-        label={
-          isWaiting
-            ? t('settings.passwordReset.resendIn', { seconds })
-            : t('settings.passwordReset.resend')
-        }
-        isDisabled={isWaiting}
-        isLoading={isPending}
-        onPress={() => mutate(email, { onSuccess: () => setSeconds(RESEND_DELAY_SECONDS) })}
-      />
+      {isWaiting ? (
+        <AppText variant="secondary" color="textSecondary" isCentered isNumeric>
+          {t('settings.passwordReset.resendIn', { seconds })}
+        </AppText>
+      ) : (
+        <Button
+          isSmall
+          variant="text"
+          label={t('settings.passwordReset.resend')}
+          isLoading={isPending}
+          onPress={() => mutate(email, { onSuccess: () => setSeconds(RESEND_DELAY_SECONDS) })}
+        />
+      )}
     </>
   );
 }

@@ -14,7 +14,7 @@ import { getPlanPeriod } from '@/services/billing/plans';
 import { useDayStore } from '@/store/dayStore';
 import { useEntitlement, useSubscriptionStatus } from '@/store/entitlementStore';
 import { useSettingsStore } from '@/store/settingsStore';
-import { createThemedStyles, layout, RADII, SPACING } from '@/theme';
+import { createThemedStyles, layout, lightTheme, RADII, SPACING, ThemeContext } from '@/theme';
 
 const MISSING_VALUE = '–';
 
@@ -108,12 +108,15 @@ export function AccountCard(): ReactElement {
       {isSubscribed ? (
         <Figures />
       ) : (
-        <Button
-          isSmall
-          variant="secondary"
-          label={t('settings.plan.seePlans')}
-          onPress={() => navigation.navigate('Paywall')}
-        />
+        // The gradient is the same blue in both themes, and needs the light button.
+        <ThemeContext value={lightTheme}>
+          <Button
+            isSmall
+            variant="secondary"
+            label={t('settings.plan.seePlans')}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        </ThemeContext>
       )}
     </Gradient>
   );

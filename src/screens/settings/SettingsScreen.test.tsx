@@ -20,6 +20,21 @@ async function renderSettings(options = {}) {
   return app;
 }
 
+it.each([
+  'Dnevni ciljevi',
+  'Profil',
+  'Moje namirnice',
+  'Izvori i licence',
+  'Uslovi korišćenja',
+  'Politika privatnosti',
+])('opens %s without a subscription', async (label) => {
+  await renderApp({ user: 'unsubscribed', createRecords });
+  await press('Zatvori');
+  await press('Podešavanja', 'tab');
+  await press(new RegExp(label));
+  expect(await screen.findByRole('button', { name: 'Nazad' })).toBeOnTheScreen();
+});
+
 it('shows the weight in the chosen units', async () => {
   await renderSettings();
   await press(/Jedinice/);
