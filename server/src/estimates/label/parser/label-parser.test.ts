@@ -164,6 +164,11 @@ describe('missing and doubtful values', () => {
     expect(parsePage(replaceCell(cell, ''))).toMatchObject({ ...VALUES, [field]: null });
   });
 
+  it('does not take the sugars for an unread protein row', () => {
+    const page = TABLE.replace(/.*Proteini.*/, '').replace('od kojih seceri', '###############');
+    expect(parsePage(page).proteinG).toBeNull();
+  });
+
   it('does not take an unread value from the portion column', () => {
     const page = `
       Prosecno         100 g      30 g

@@ -1,14 +1,16 @@
 import type { LabelReading } from '../label-reading.js';
-import { calculateMean, type TextBox } from '../text-box.js';
+import type { TextBox } from '../text-box.js';
 import { collectEvidence, type Candidate, type Evidence } from './candidates.js';
 import { createLines, findMinimum } from './page.js';
 import { findTableLayouts } from './table-layouts.js';
 import { findHorizontalLayout, findRunningTextLayout } from './text-layouts.js';
 import { selectValues } from './value-selection.js';
 
-/** A scan whose best layout costs this much more than that of another scan is ignored. */
-const MAX_SCAN_COST_DIFFERENCE = 8;
+/** A scan's weight falls by the factor e for each this much cost of its best layout. */
+const SCAN_COST_SCALE = 2;
 const MISSING_BASIS_COST = 1;
+
+type EvidenceField = keyof Evidence['candidates'];
 
 interface ScoredEvidence extends Evidence {
   cost: number;
@@ -23,22 +25,30 @@ function findBestEvidence(boxes: readonly TextBox[]): ScoredEvidence[] {
   ];
   const options = layouts.flatMap((layout) => {
     const evidence = collectEvidence(layout);
-    const { cost, isConsistent } = selectValues(evidence);
-    if (layout.needsEnergyCheck && !isConsistent) return [];
+    const { cost, isConfirmed } = selectValues(evidence);
+    if (layout.needsEnergyCheck && !isConfirmed) return [];
     return [{ ...evidence, cost: cost + layout.cost + (layout.basis ? 0 : MISSING_BASIS_COST) }];
   });
   const best = findMinimum(options, ({ cost }) => cost);
   return best ? [best] : [];
 }
 
-/** Averages the probability of each value over the scans that read its field. */
-function mergeCandidates(scans: Candidate[][]): Candidate[] {
-  const readScans = scans.filter((candidates) => candidates.length > 0);
-  return [...new Set(readScans.flat().map(({ value }) => value))].map((value) => {
-    const probabilities = readScans.map((candidates) =>
-      Math.max(...candidates.map((other) => (other.value === value ? Math.exp(-other.cost) : 0))),
-    );
-    return { value, cost: -Math.log(calculateMean(probabilities)) };
+/** Averages the probability of each value over the scans that read `field`. */
+function mergeCandidates(evidences: ScoredEvidence[], field: EvidenceField): Candidate[] {
+  const scans = evidences
+    .map(({ candidates, cost }) => ({
+      candidates: candidates[field],
+      weight: Math.exp(-cost / SCAN_COST_SCALE),
+    }))
+    .filter(({ candidates }) => candidates.length > 0);
+  const weightSum = scans.reduce((sum, { weight }) => sum + weight, 0);
+  const values = new Set(scans.flatMap(({ candidates }) => candidates.map(({ value }) => value)));
+  return [...values].map((value) => {
+    const probability = scans.reduce((sum, { candidates, weight }) => {
+      const costs = candidates.filter((other) => other.value === value).map(({ cost }) => cost);
+      return sum + (weight / weightSum) * Math.exp(-Math.min(...costs));
+    }, 0);
+    return { value, cost: -Math.log(probability) };
   });
 }
 
@@ -47,21 +57,16 @@ export function parseLabel(scans: readonly (readonly TextBox[])[]): LabelReading
   const evidences = scans
     .flatMap(findBestEvidence)
     .sort((first, second) => first.cost - second.cost);
-  const maxCost = (evidences[0]?.cost ?? 0) + MAX_SCAN_COST_DIFFERENCE;
-  const mergeField = (field: keyof Evidence['candidates']): Candidate[] =>
-    mergeCandidates(
-      evidences.filter(({ cost }) => cost <= maxCost).map(({ candidates }) => candidates[field]),
-    );
   const bases = evidences.flatMap(({ basis }) => basis ?? []);
   return selectValues({
     // "100g" is also the result for a heading whose unit was not read.
     basis: bases.includes('100ml') ? '100ml' : (bases[0] ?? null),
     candidates: {
-      kcal: mergeField('kcal'),
-      proteinG: mergeField('proteinG'),
-      carbsG: mergeField('carbsG'),
-      fatG: mergeField('fatG'),
-      fibreG: mergeField('fibreG'),
+      kcal: mergeCandidates(evidences, 'kcal'),
+      proteinG: mergeCandidates(evidences, 'proteinG'),
+      carbsG: mergeCandidates(evidences, 'carbsG'),
+      fatG: mergeCandidates(evidences, 'fatG'),
+      fibreG: mergeCandidates(evidences, 'fibreG'),
     },
   }).reading;
 }

@@ -11,14 +11,14 @@ export interface QuantityMatch {
   end: number;
 }
 
-/** Each pattern includes the usual misreadings: "г" as "r", "g" as "q", "kJ" as "kl". */
+/** Each pattern includes the usual misreadings: "г" as "r" or "!", "g" as "q", "kJ" as "kl". */
 const UNIT_PATTERNS: [Unit, RegExp][] = [
   ['percent', /^ ?%/],
   ['kcal', /^ {0,2}(k ?[ck][a-z]{0,2}|ka[l1]?|[a-z]?cal|ккал)/i],
   ['kJ', /^ {0,2}(k[jl1i\])]?|j|кј)/i],
   ['micro', /^ ?(m[gqr]|[uμ]g|mcg)/i],
   ['ml', /^ ?(m[l1in]?|мл)/i],
-  ['g', /^ {0,2}(gr?|[qrг])(?![a-z]{2})|^g/i],
+  ['g', /^ {0,2}(gr?|[qrг])(?![a-z]{2})|^[g#!]/i],
 ];
 const UNIT_PREFIX = /(?<![\d/] ?)\b(kcal|kj)[ :)]*$/i;
 const NUMBER = /\d+(?: ?[.,] ?\d{1,3}(?!\d))?/g;

@@ -7,7 +7,7 @@ const MAX_ROW_HEIGHT = 6;
 const MATCH_REWARD = 2;
 const COST_PER_SQUARED_LINE = 2.5;
 /** Of two cells beside one long name the upper one is its value; the lower is an unread sub-row. */
-const COST_PER_LINE_INSIDE = 0.05;
+const COST_PER_LINE_INSIDE = 0.1;
 
 /** The vertical range in which the value of a row name can stand. */
 export interface Row {

@@ -1,3 +1,4 @@
+import { calculateMedian } from '../text-box.js';
 import type { Cell, Layout } from './candidates.js';
 import { findPer100Column, type Column } from './columns.js';
 import { findMinimum, getHorizontalGap, type Line, type Quantity } from './page.js';
@@ -26,8 +27,12 @@ const COSTS = {
 };
 /** An alignment that costs this much more than the best one must be confirmed by the energy. */
 const MAX_PLAUSIBLE_COST = 1;
+/** A wider gap, in median row spacings, may hide a cell that was not read. */
+const MAX_ADJACENT_ROW_SPACING = 1.6;
 /** Energy stands at most this many line heights above the first macro. */
 const MAX_ENERGY_DISTANCE = 6;
+/** kJ and kcal may stand on separate lines. */
+const MAX_ENERGY_ROW_HEIGHT = 2;
 
 function findEnergyCells(lines: Line[], column: Column, firstMacro: Quantity): Cell[] {
   return lines.flatMap(({ quantities }) =>
@@ -45,14 +50,20 @@ function findEnergyCells(lines: Line[], column: Column, firstMacro: Quantity): C
   );
 }
 
+function getRowSpacing({ cells }: Column): number {
+  return calculateMedian(cells.slice(1).map(({ y }, index) => y - (cells[index]?.y ?? y)));
+}
+
 /** Names each aligned cell, and an unaligned one whose row follows from the row below it. */
 function nameCells(column: Column, { rowsByCell }: Alignment): Cell[] {
   const namedKinds = new Set([...rowsByCell.values()].map(({ kind }) => kind));
+  const maxSpacing = getRowSpacing(column) * MAX_ADJACENT_ROW_SPACING;
   const cells: Cell[] = [];
   for (const [index, quantity] of column.cells.entries()) {
     const kind = rowsByCell.get(quantity)?.kind;
     const cellBelow = column.cells[index + 1];
-    const kindBelow = cellBelow && rowsByCell.get(cellBelow)?.kind;
+    const isAdjacent = cellBelow && cellBelow.y - quantity.y < maxSpacing;
+    const kindBelow = isAdjacent ? rowsByCell.get(cellBelow)?.kind : undefined;
     const inferredKind = kindBelow && ROW_ABOVE[kindBelow];
     if (kind && kind !== 'energy') {
       const isRepeated = cells.some((cell) => cell.kind === kind);
@@ -70,13 +81,17 @@ function createLayout(lines: Line[], column: Column, macroCells: Cell[]): Omit<L
   return { cells: [...energyCells, ...macroCells], basis: column.basis };
 }
 
+function findTaggedEnergy(lines: Line[], column: Column): Quantity[] {
+  return lines
+    .flatMap(({ quantities }) => quantities)
+    .filter(({ unit }) => unit === 'kcal' || unit === 'kJ')
+    .filter((energy) => column.cells.some((cell) => getHorizontalGap(cell, energy) < 1));
+}
+
 function findNamedLayouts(lines: Line[], column: Column): Layout[] {
   const rows = findRows(lines, column.cells);
   // The energy row fixes the offset, which evenly spaced rows alone leave ambiguous.
-  const energyCells = lines
-    .flatMap(({ quantities }) => quantities)
-    .filter(({ unit }) => unit === 'kcal' || unit === 'kJ')
-    .filter((energy) => column.cells.some((cell) => getHorizontalGap(cell, energy) < 0));
+  const energyCells = findTaggedEnergy(lines, column);
   const cells = [...energyCells, ...column.cells].sort((first, second) => first.y - second.y);
   const layouts = OFFSETS.map((offset) => {
     const alignment = alignRows(rows, cells, offset);
@@ -93,9 +108,9 @@ function findNamedLayouts(lines: Line[], column: Column): Layout[] {
 
 /** Ignores the names, and counts rows from the energy value. */
 function findOrderedLayouts(lines: Line[], column: Column, namedCells: Cell[]): Layout[] {
-  const energy = lines
-    .flatMap(({ quantities }) => quantities)
-    .find(({ unit, y }) => unit === 'kcal' && y > (column.cells[0]?.y ?? 0) - MAX_ENERGY_DISTANCE);
+  const energyCells = findTaggedEnergy(lines, column);
+  const firstY = energyCells[0]?.y ?? Infinity;
+  const energy = energyCells.findLast(({ y }) => y - firstY < MAX_ENERGY_ROW_HEIGHT);
   const quantities = column.cells.filter(({ y }) => energy && y > energy.y + 0.3);
   return ROW_ORDERS.filter(({ length }) => length <= quantities.length).map((order) => {
     const cells = quantities.flatMap((quantity, index) => {

@@ -9,6 +9,7 @@ const MISSING_VALUE_COST = 7;
 /** Alcohol and polyols make the sum disagree on a correct reading, so its cost is capped. */
 const MAX_ENERGY_COST = 4;
 const MAX_CONSISTENT_ENERGY_COST = 2;
+const MAX_CONFIRMING_ENERGY_COST = 0.7;
 /** The difference that rounding on a label explains. */
 const ENERGY_TOLERANCE = { absolute: 2.5, relative: 0.02 };
 /** A value is doubtful when it costs more than this, or another one is within the margin. */
@@ -20,8 +21,8 @@ type Choice = Record<LabelField, Candidate | null>;
 export interface Selection {
   reading: LabelReading;
   cost: number;
-  /** True when all four values were read and energy agrees with the macros. */
-  isConsistent: boolean;
+  /** True when all four values were read and energy agrees with the macros within rounding. */
+  isConfirmed: boolean;
 }
 
 function calculateEnergyCost(choice: Choice, fibreCandidates: Candidate[]): number {
@@ -88,5 +89,6 @@ export function selectValues(evidence: Evidence): Selection {
     basis: evidence.basis ?? '100g',
     doubtfulFields,
   };
-  return { reading, cost: best.cost, isConsistent };
+  const isConfirmed = isConsistent && best.energyCost <= MAX_CONFIRMING_ENERGY_COST;
+  return { reading, cost: best.cost, isConfirmed };
 }
