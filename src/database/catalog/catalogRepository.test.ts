@@ -75,6 +75,11 @@ describe('searchFoods', () => {
     expect((await searchNames(text))[0]).toBe(expected);
   });
 
+  it('lists cheeses before foods that only start with sir', async () => {
+    const names = await searchNames('sir', { limit: 10 });
+    expect(names.filter((name) => /sirće|sirup|sirov/i.test(name))).toEqual([]);
+  });
+
   it('finds products by brand', async () => {
     const [food] = await search('moja kravica jogurt');
     expect(food.brand).toBe('Moja kravica');

@@ -18,6 +18,8 @@ export interface NameMatch {
   /** True when the last head word, which is usually the noun, is matched. */
   isNounMatched: boolean;
   isBrandMatched: boolean;
+  /** True when a word is only the beginning of its term: sir in sirće. */
+  isPrefixMatch: boolean;
   /** True when the optional words are matched too. */
   hasEveryWord: boolean;
   /** True for "bez šećera" against "sa šećerom", and the reverse. */
@@ -128,6 +130,7 @@ function scorePhrase(
     isHeadMatched: false,
     isNounMatched: false,
     isBrandMatched: false,
+    isPrefixMatch: false,
     hasEveryWord: true,
     isContradicted: false,
   };
@@ -152,6 +155,8 @@ function scorePhrase(
       else match.lowestQuality = Math.min(match.lowestQuality, ownQuality || otherNameQuality);
       if (quality > 0 && ownQuality === 0 && !isInLocalName) match.borrowedWords.push(word);
       match.isHeadMatched ||= phrase.roles[termIndex] === 'head' && !word.isComplement;
+      const term = phrase.terms[termIndex];
+      match.isPrefixMatch ||= term !== undefined && !word.termQualities.has(term);
       match.isNounMatched ||= termIndex === nounIndex;
     },
   );

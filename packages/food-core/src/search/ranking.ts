@@ -10,6 +10,11 @@ export interface RankedFood extends NameMatch {
 const HISTORY_POINTS = { firstUse: 16, perDoubling: 8, max: 42 };
 /** A doubtful match is noise when it scores this far below the best food. */
 const MAX_SCORE_GAPS = { missingWord: 60, typo: 40 };
+const PREFIX_OF_WORD_PENALTY = 30;
+
+function compareScores(first: RankedFood, second: RankedFood): number {
+  return second.score - first.score;
+}
 
 export function calculateHistoryPoints(useCount: number): number {
   if (useCount < 1) return 0;
@@ -39,10 +44,13 @@ export function rankDocuments(
     const score = match.score + document.prior + historyPoints;
     rankedFoods.push(Object.assign(match, { document, score }));
   }
-  rankedFoods.sort((first, second) => second.score - first.score);
-
-  const [bestFood] = rankedFoods;
+  const [bestFood] = rankedFoods.sort(compareScores);
   if (bestFood === undefined) return [];
+  // Once "sir" is known to be a whole word, every cheese goes before sirće and sirup.
+  if (bestFood.lowestQuality === MATCH_QUALITY.exact) {
+    for (const food of rankedFoods) food.score -= food.isPrefixMatch ? PREFIX_OF_WORD_PENALTY : 0;
+    rankedFoods.sort(compareScores);
+  }
   return rankedFoods.filter(
     (food) => bestFood.score - food.score <= getMaxScoreGap(food, bestFood),
   );
