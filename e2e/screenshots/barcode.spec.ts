@@ -23,6 +23,8 @@ describeVariants(({ t, capture }) => {
 
   test('Scanner and a hit', async ({ page, signIn, camera }) => {
     await signIn();
+    // A browser mirrors a camera that does not say which way it faces.
+    await page.addStyleTag({ content: 'video { transform: none !important }' });
     for (const code of [BARCODES.biscuits, BARCODES.longName]) {
       await camera.showBarcode(code);
       await getButton(page, t('common.scanBarcode')).click();

@@ -37,7 +37,7 @@ async function renderBarcode(code: string, symbology: Symbology) {
   const symbol = await toBuffer({
     bcid: symbology,
     text: code,
-    scale: 4,
+    scale: 3,
     height: 16,
     includetext: symbology !== 'code128',
     padding: 12,

@@ -7,8 +7,9 @@ import {
   UNKNOWN_BARCODE,
 } from '../../../dev/testing/productFactories';
 
-const REMOTE_AJVAR = createRemoteProduct({ nameLocal: 'Ajvar, probni' });
+const REMOTE_AJVAR = createRemoteProduct({ nameLocal: 'Ajvar ljuti, probni' });
 
+// Without layout a list renders only its first rows, so these searches have few local results.
 const search = (text) => fillFields({ 'Pretraga hrane': text });
 const findRow = (name) => screen.findByRole('button', { name });
 
@@ -27,32 +28,32 @@ async function openSearch(products = [REMOTE_AJVAR]) {
 describe('remote results', () => {
   it('follow the local ones, after one request for the final text', async () => {
     const { getFoodRoutes } = await openSearch();
-    for (const text of ['ajv', 'ajva', 'ajvar']) await search(text);
-    await findRow(/^Ajvar, probni/);
+    for (const text of ['ajvar lj', 'ajvar ljut', 'ajvar ljuti']) await search(text);
+    await findRow(/^Ajvar ljuti, probni/);
     expect(getRowLabels()[0]).toBe('Dodaj: Ajvar');
-    expect(getRowLabels().at(-1)).toBe('Dodaj: Ajvar, probni');
+    expect(getRowLabels().at(-1)).toBe('Dodaj: Ajvar ljuti, probni');
     expect(getFoodRoutes()).toEqual(['GET /foods/search']);
   });
 
   it('omit a bundled product and another size of a listed one', async () => {
     await openSearch([
-      createRemoteProduct({ nameLocal: 'Plazma dvojnik', barcode: BARCODES.biscuits }),
-      createRemoteProduct({ nameLocal: 'Plazma probna' }),
-      createRemoteProduct({ nameLocal: 'Plazma probna', barcode: UNKNOWN_BARCODE }),
+      createRemoteProduct({ nameLocal: 'Plazma keks dvojnik', barcode: BARCODES.biscuits }),
+      createRemoteProduct({ nameLocal: 'Plazma keks probni' }),
+      createRemoteProduct({ nameLocal: 'Plazma keks probni', barcode: UNKNOWN_BARCODE }),
     ]);
-    await search('plazma');
+    await search('plazma keks');
     await screen.findByText('Još proizvoda');
-    expect(getRowLabels().filter((label) => /dvojnik|probna/.test(label))).toEqual([
-      'Dodaj: Plazma probna',
+    expect(getRowLabels().filter((label) => /dvojnik|probni/.test(label))).toEqual([
+      'Dodaj: Plazma keks probni',
     ]);
   });
 
   it('keep their order when one is added', async () => {
     const { waitForRecords } = await openSearch();
-    await search('ajvar');
-    await findRow(/^Ajvar, probni/);
+    await search('ajvar ljuti');
+    await findRow(/^Ajvar ljuti, probni/);
     const rowLabels = getRowLabels();
-    await pressButton('Dodaj: Ajvar, probni');
+    await pressButton('Dodaj: Ajvar ljuti, probni');
     await waitForRecords('logEntry', [{ foodId: REMOTE_AJVAR.id }]);
     expect(getRowLabels()).toEqual(rowLabels);
     expect(screen.getByText('Još proizvoda')).toBeOnTheScreen();
@@ -60,19 +61,19 @@ describe('remote results', () => {
 
   it('are found offline once chosen', async () => {
     const { server, waitForRecords } = await openSearch();
-    await search('ajvar');
-    await pressButton('Dodaj: Ajvar, probni');
+    await search('ajvar ljuti');
+    await pressButton('Dodaj: Ajvar ljuti, probni');
     await waitForRecords('logEntry', [{ foodId: REMOTE_AJVAR.id }]);
     server.setNetwork('offline');
     await search('probni ajvar');
     await screen.findByText('Za još proizvoda potrebna je internet veza.');
-    expect(getRowLabels()[0]).toBe('Dodaj: Ajvar, probni');
+    expect(getRowLabels()[0]).toBe('Dodaj: Ajvar ljuti, probni');
   });
 
   it('leave the local ones on a timeout', async () => {
     const { server } = await openSearch();
     server.setNetwork('timeout');
-    await search('ajvar');
+    await search('ajvar ljuti');
     await screen.findByText('Pretraga ostalih proizvoda trenutno nije dostupna.');
     expect(getRowLabels()[0]).toBe('Dodaj: Ajvar');
   });
@@ -81,7 +82,7 @@ describe('remote results', () => {
 describe('"Create food"', () => {
   it.each([
     ['no results', '200 g xqzw', 'Xqzw'],
-    ['results', 'ajvar', 'Ajvar'],
+    ['results', 'ajvar ljuti', 'Ajvar ljuti'],
   ])('fills in the name after a search with %s', async (_, text, expectedName) => {
     await openSearch();
     await search(text);
@@ -93,7 +94,7 @@ describe('"Create food"', () => {
 describe('a barcode in the search field', () => {
   it.each([
     [BARCODES.pineappleUpcA, /^Ananas u sopstvenom soku/],
-    [REMOTE_BARCODE, /^Ajvar, probni/],
+    [REMOTE_BARCODE, /^Ajvar ljuti, probni/],
     [UNKNOWN_BARCODE, /^Izaberi sličnu namirnicu/],
   ])('%s shows %s', async (barcode, rowName) => {
     await openSearch();

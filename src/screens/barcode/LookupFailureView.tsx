@@ -101,8 +101,8 @@ export function LookupFailureView(props: PropsWithChildren<LookupFailureViewProp
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
 });

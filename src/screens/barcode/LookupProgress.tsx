@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Button, Card } from '@/components/base';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { AppText, Button } from '@/components/base';
 import { createThemedStyles, layout, RADII, SPACING, useTheme } from '@/theme';
+
+/** A product on the phone is found within the delay, so the cover does not flash. */
+const COVER_ANIMATION = FadeIn.delay(150).duration(150);
 
 interface LookupProgressProps {
   barcode: string;
@@ -15,24 +19,31 @@ export function LookupProgress({ barcode, onCancel }: LookupProgressProps): Reac
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View style={[StyleSheet.absoluteFill, layout.center, styles.backdrop]}>
-      <Card style={[layout.center, styles.card]}>
-        <ActivityIndicator size="large" color={colors.primary} />
-        <View role="status" aria-live="polite">
-          <AppText variant="row" isCentered>
-            {t('barcode.lookingUp')}
-          </AppText>
-          <AppText color="textSecondary" isCentered isNumeric>
-            {barcode}
-          </AppText>
-        </View>
-        <Button label={t('common.cancel')} variant="text" isSmall onPress={onCancel} />
-      </Card>
-    </View>
+    <Animated.View
+      entering={COVER_ANIMATION}
+      style={[StyleSheet.absoluteFill, layout.center, styles.cover]}
+    >
+      <ActivityIndicator size="large" color={colors.primary} />
+      <View role="status" aria-live="polite">
+        <AppText variant="heading" isCentered>
+          {t('barcode.lookingUp')}
+        </AppText>
+        <AppText color="textSecondary" isCentered isNumeric>
+          {barcode}
+        </AppText>
+      </View>
+      <Button label={t('common.cancel')} variant="secondary" isSmall onPress={onCancel} />
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { padding: SPACING.lg, borderRadius: RADII.summary, backgroundColor: colors.scrim },
-  card: { minWidth: 220, gap: SPACING.sm, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  cover: {
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.summary,
+    backgroundColor: colors.card,
+  },
 }));
