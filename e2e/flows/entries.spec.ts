@@ -51,7 +51,8 @@ test('the weight field keeps focus while digits are typed', async ({ page, signI
   await openPortionPicker(page);
   const weightField = getField(page, 'Težina u gramima');
 
-  await weightField.selectText();
+  await weightField.click();
+  await expect(weightField).toHaveJSProperty('selectionStart', 0);
   await page.keyboard.type('150', { delay: 100 });
 
   await expect(weightField).toBeFocused();

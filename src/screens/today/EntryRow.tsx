@@ -34,6 +34,7 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
       dragOffsetFromRightEdge={DRAG_ACTIVATION_DISTANCE}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (isDragging.current = true)}
+      onSwipeableClose={() => (isDragging.current = false)}
       onSwipeableWillOpen={deleteEntry}
       renderRightActions={() => (
         <View style={styles.deleteAction}>
@@ -49,7 +50,6 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
         name={name}
         description={description}
         value={formatNumber(entry.kcal)}
-        onPressIn={() => (isDragging.current = false)}
         onPress={() => !isDragging.current && navigation.navigate('EntryEdit', { entry })}
         style={styles.row}
       />

@@ -6,6 +6,7 @@ import { AppText, Card, IconButton } from '@/components/base';
 import type { DiaryLocation, LogEntry } from '@/domain/records';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenAddFood } from '@/navigation/entitlementGate';
+import { useDayStore } from '@/store/dayStore';
 import { layout, SPACING } from '@/theme';
 import { EntryRow } from './EntryRow';
 import { RepeatMealRow } from './RepeatMealRow';
@@ -26,6 +27,8 @@ export function MealSection({
   const { t } = useTranslation();
   const { formatKcal } = useFormatter();
   const openAddFood = useOpenAddFood();
+  // While another day loads, the section still shows the previous one.
+  const selectedDate = useDayStore((state) => state.selectedDate);
   const slotName = t(`common.slots.${location.slot}`);
   const hasEntries = entries.length > 0;
 
@@ -47,7 +50,7 @@ export function MealSection({
           icon="add"
           variant="tinted"
           label={t(`common.addToSlot.${location.slot}`)}
-          onPress={() => openAddFood(location)}
+          onPress={() => openAddFood({ date: selectedDate, slot: location.slot })}
         />
       </View>
       {entries.map((entry) => (

@@ -2,32 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, IllustrationTile, Touchable } from '@/components/base';
-import { getSlotAt, type LocalDate } from '@/domain/localDate';
+import { getSlotAt } from '@/domain/localDate';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useOpenAddFood } from '@/navigation/entitlementGate';
 import { useMainNavigation } from '@/navigation/routes';
+import { useDayStore } from '@/store/dayStore';
 import { useIsEntitled } from '@/store/entitlementStore';
 import { createThemedStyles, layout, RADII, SPACING } from '@/theme';
 
 const STEP_ILLUSTRATIONS = { subscribe: 'lock', setTargets: 'target', addMeal: 'cevapi' };
 
 interface NextStepCardProps {
-  date: LocalDate;
   hasTarget: boolean;
   hasEntries: boolean;
 }
 
 /** Invites the user to the first thing that the day lacks: a subscription, a target or a meal. */
-export function NextStepCard({
-  date,
-  hasTarget,
-  hasEntries,
-}: NextStepCardProps): ReactElement | null {
+export function NextStepCard({ hasTarget, hasEntries }: NextStepCardProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useMainNavigation();
   const { getCurrentTime } = useRuntime();
   const openAddFood = useOpenAddFood();
+  const date = useDayStore((state) => state.selectedDate);
   const isEntitled = useIsEntitled();
   if (isEntitled && hasTarget && hasEntries) return null;
 

@@ -39,7 +39,7 @@ function DayContent({ date, entries, previousEntries, target }: DayContentProps)
           />
         ))}
       </View>
-      <NextStepCard date={date} hasTarget={target !== null} hasEntries={entries.length > 0} />
+      <NextStepCard hasTarget={target !== null} hasEntries={entries.length > 0} />
       {SLOTS.map((slot) => (
         <MealSection
           key={slot}
