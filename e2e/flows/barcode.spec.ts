@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
-import { BARCODES, createFoodRecord } from '../../dev/testing/productFactories';
+import { BARCODES, createFoodRecord, UNKNOWN_BARCODE } from '../../dev/testing/productFactories';
 import { test } from '../support/fakeCamera';
 import { createDefaultRecords, expect } from '../support/fixtures';
-import { getButton, getEnergySummary, getField } from '../support/locators';
+import { getButton, getEnergySummary, getField, getMealSection } from '../support/locators';
 
 /** Longer than the rescan delay. */
 const OBSERVATION_MS = 4000;
+const LABEL_PATH = 'server/src/estimates/label/fixtures/latin-portion-first.jpg';
+const LABEL_TIMEOUT_MS = 60_000;
 
 function getFoodHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
@@ -96,4 +98,28 @@ test('uploads a corrected product, which wins the look-up on another phone', asy
   await getButton(otherPage, /^Jogurt 2,8%/).click();
   await expect(otherPage.getByText('Moja kravica · 58 kcal na 100 g')).toBeVisible();
   await otherContext.close();
+});
+
+test('carries a missed barcode and the slot through the label to the entry', async ({
+  page,
+  signIn,
+  camera,
+}) => {
+  await signIn();
+  await camera.showBarcode(UNKNOWN_BARCODE);
+  await getButton(page, 'Dodaj u večeru').click();
+  await page.getByRole('tab', { name: 'Barkod' }).click();
+  await getButton(page, /^Skeniraj deklaraciju/).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Izaberi iz galerije').click();
+  await (await fileChooser).setFiles(LABEL_PATH);
+
+  await expect(getField(page, 'Kalorije')).toHaveValue('398', { timeout: LABEL_TIMEOUT_MS });
+  await expect(getField(page, 'Barkod')).toHaveValue(UNKNOWN_BARCODE);
+  await getField(page, 'Naziv').fill('Probni keks');
+  await getButton(page, 'Sačuvaj i nastavi').click();
+  await expect(getFoodHeading(page, 'Probni keks')).toBeVisible();
+  await getButton(page, 'Dodaj u večeru').last().click();
+
+  await expect(getButton(getMealSection(page, 'Večera'), /^Probni keks.*398/)).toBeVisible();
 });

@@ -39,8 +39,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.track },
   badge: {
     position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.sm,
+    // A table has its values on the right and its heading at the top.
+    bottom: SPACING.sm,
+    left: SPACING.sm,
     width: 32,
     height: 32,
     borderRadius: RADII.pill,
