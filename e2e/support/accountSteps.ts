@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { i18n } from '@/i18n';
+import { getCatalogFood } from '../../dev/sample/sampleCatalog';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { getButton, getField } from './locators';
 
@@ -24,7 +25,10 @@ export async function submitSignIn(page: Page, email: string, password = TEST_PA
 export async function logCevapi(page: Page, t = translateToSerbian) {
   await getButton(page, t('common.addToSlot.lunch')).click();
   await getField(page, t('addFood.searchLabel')).fill('cevapi');
-  await getButton(page, t('common.addNamed', { name: 'Ćevapi' })).click();
+  const { name, nameLocal } = getCatalogFood('cevapi');
+  const getAddButton = (foodName: string) =>
+    getButton(page, t('common.addNamed', { name: foodName }));
+  await getAddButton(nameLocal).or(getAddButton(name)).click();
   await getButton(page, t('common.done')).click();
   await expect(getField(page, t('addFood.searchLabel'))).toBeHidden();
 }

@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { API_URL } from '../support/addresses';
 import { scheduleArbitrary } from './schedule';
 import { checkSchedule } from './simulation';
