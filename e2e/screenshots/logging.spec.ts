@@ -4,6 +4,15 @@ import { getButton, getField } from '../support/locators';
 import { describeVariants } from './variants';
 
 describeVariants(({ t, capture }) => {
+  async function addFirstResult(page) {
+    await expect(page.getByText(t('addFood.sections.popular'))).toBeHidden();
+    await page
+      .getByRole('button', { name: t('common.addNamed', { name: 'Ćevapi' }) })
+      .first()
+      .click();
+    await expect(getButton(page, t('common.done'))).toBeVisible();
+  }
+
   test('Today', async ({ page, signIn }) => {
     await signIn({ createRecords: createSampleRecords });
     const slotMenu = getButton(page, t('today.slotActions', { slot: t('common.slots.breakfast') }));
@@ -34,9 +43,12 @@ describeVariants(({ t, capture }) => {
     await capture(page, 'search-suggestions');
     const searchField = getField(page, t('addFood.searchLabel'));
     await searchField.fill('cevap');
-    await getButton(page, t('common.addNamed', { name: 'Ćevapi' })).click();
+    await addFirstResult(page);
     await capture(page, 'search-results');
-    await page.getByRole('button', { name: /^Ćevapi 10/ }).click();
+    await page
+      .getByRole('button', { name: /^Ćevapi.* 220/ })
+      .first()
+      .click();
     await capture(page, 'portion-picker');
     await getField(page, t('portion.weight')).fill('9000');
     await capture(page, 'portion-picker-invalid');
@@ -48,8 +60,7 @@ describeVariants(({ t, capture }) => {
     await getButton(page, t('addFood.addDetails')).click();
     await capture(page, 'quick-entry');
     await getButton(page, t('common.addToSlot.lunch')).click();
-    await page.mouse.move(180, 300);
-    await page.mouse.wheel(0, -2000);
+    await page.getByRole('heading', { name: t('common.today') }).scrollIntoViewIfNeeded();
     await capture(page, 'today-over-target');
   });
 
@@ -59,7 +70,7 @@ describeVariants(({ t, capture }) => {
     // What an open keyboard leaves of a 360×640 screen.
     await page.setViewportSize({ width: 360, height: 350 });
     await getField(page, t('addFood.searchLabel')).fill('cevap');
-    await getButton(page, t('common.addNamed', { name: 'Ćevapi' })).click();
+    await addFirstResult(page);
     await capture(page, 'search-keyboard');
   });
 });

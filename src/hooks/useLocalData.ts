@@ -34,7 +34,8 @@ export function useLocalQuery<Data>(
     queryFn: () => load(repositories),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     staleTime: Infinity,
-    gcTime: isSnapshot ? 0 : undefined,
+    // The next write removes the live queries that no screen uses.
+    gcTime: isSnapshot ? 0 : Infinity,
     throwOnError: true,
   }).data;
 }

@@ -79,7 +79,6 @@ export function useSearchResults(text: string, history: FoodHistory): SearchResu
     enabled: ownFoods !== undefined && text !== '',
     placeholderData: keepPreviousData,
     structuralSharing: false,
-    gcTime: 0,
     throwOnError: true,
   }).data;
 }

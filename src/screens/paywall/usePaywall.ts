@@ -48,7 +48,6 @@ export function usePaywall(): Paywall {
   const plans = useQuery({
     queryKey: ['plans', isOnline],
     queryFn: () => runtime.billing.getPlans(),
-    gcTime: 0,
   });
 
   const purchase = useMutation({
