@@ -12,7 +12,6 @@ import type { SearchResults } from './useSearchSections';
 
 export const REMOTE_DEBOUNCE_MS = 350;
 const MIN_TEXT_LENGTH = 3;
-const STALE_TIME_MS = 5 * 60_000;
 
 export interface RemoteResults {
   status: 'loading' | 'done' | 'offline' | 'failed';
@@ -37,7 +36,6 @@ export function useRemoteResults(localResults: SearchResults | undefined): Remot
     queryKey: ['remoteSearch', text],
     queryFn: settledText ? ({ signal }) => searchProducts(api, settledText, signal) : skipToken,
     enabled: isOnline && Boolean(settledText),
-    staleTime: STALE_TIME_MS,
     refetchOnReconnect: false,
   });
 
