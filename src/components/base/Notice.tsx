@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { layout, RADII, SPACING, useTheme, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -24,9 +25,7 @@ export function Notice({ message, tone = 'info', icon }: NoticeProps): ReactElem
   const { colors } = useTheme();
   const { color, background, icon: toneIcon } = TONES[tone];
 
-  useEffect(() => {
-    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
-  }, [message, tone]);
+  useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <View

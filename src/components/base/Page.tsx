@@ -10,7 +10,7 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { createThemedStyles, layout, SPACING } from '@/theme';
 
 /** Leaves room for the error message under a focused field. */
-const FOCUSED_FIELD_MARGIN = 40;
+export const FOCUSED_FIELD_MARGIN = 40;
 
 export interface PageProps {
   children: ReactNode;
@@ -20,8 +20,14 @@ export interface PageProps {
   hasOwnScrolling?: boolean;
 }
 
+interface PageFrameProps extends PageProps {
+  /** The distance from the top of the window to the parent view. */
+  parentTop?: number;
+}
+
 /** The body of a Screen or Sheet: content and footer, kept clear of the keyboard. */
-export function Page({ children, footer, hasOwnScrolling }: PageProps): ReactElement {
+export function Page(props: PageFrameProps): ReactElement {
+  const { children, footer, hasOwnScrolling, parentTop = 0 } = props;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isCompact = useIsCompact();
@@ -38,11 +44,11 @@ export function Page({ children, footer, hasOwnScrolling }: PageProps): ReactEle
   ) : null;
 
   if (hasOwnScrolling) {
+    // `automaticOffset` would measure the position once, while a sheet is still below the screen.
     return (
       <KeyboardAvoidingView
         behavior="padding"
-        automaticOffset
-        keyboardVerticalOffset={-bottom}
+        keyboardVerticalOffset={parentTop - bottom}
         style={layout.fill}
       >
         <View style={[layout.fill, !footer && { paddingBottom: bottom }]}>{children}</View>
@@ -56,6 +62,7 @@ export function Page({ children, footer, hasOwnScrolling }: PageProps): ReactEle
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         style={layout.fill}
         contentContainerStyle={[styles.content, !footer && { paddingBottom: bottom + SPACING.lg }]}
       >

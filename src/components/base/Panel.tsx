@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, layout, RADII, SPACING } from '@/theme';
 import { AppText } from './AppText';
+import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
+import { PanelContent } from './PanelContent';
 
 interface PanelProps {
   title: string;
@@ -25,20 +27,25 @@ export function Panel({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
 
+  // The number pads of iOS have no key that closes them, so a tap outside must not lose the input.
+  function dismissKeyboardOrClose(): void {
+    if (KeyboardController.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <Dialog onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
-        style={styles.backdrop}
+        style={styles.container}
       >
-        <Pressable role="none" aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          role="none"
+          aria-hidden
+          onPress={dismissKeyboardOrClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.panel, { marginTop: top + SPACING.lg, paddingBottom: bottom }]}>
           <View style={[layout.row, styles.header]}>
             <AppText role="heading" variant="heading" style={layout.grow}>
@@ -51,18 +58,16 @@ export function Panel({
               onPress={onClose}
             />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <PanelContent>{children}</PanelContent>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Dialog>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
@@ -71,5 +76,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.md },
   footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));

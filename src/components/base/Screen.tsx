@@ -20,7 +20,10 @@ export function Screen({ title, headerAction, ...pageProps }: ScreenProps): Reac
   const { top } = useSafeAreaInsets();
 
   return (
-    <View style={[layout.fill, { paddingTop: top }]}>
+    <View
+      onAccessibilityEscape={() => navigation.goBack()}
+      style={[layout.fill, { paddingTop: top }]}
+    >
       <View style={[layout.tightRow, styles.header]}>
         <IconButton
           icon="chevron-back"

@@ -25,9 +25,14 @@ export function Sheet({ title, hasBackButton, onClose, ...pageProps }: SheetProp
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const goBack = (): void => navigation.goBack();
+  const marginTop = top + SPACING.sm;
 
   return (
-    <View aria-modal style={[styles.sheet, { marginTop: top + SPACING.sm }]}>
+    <View
+      aria-modal
+      onAccessibilityEscape={hasBackButton ? goBack : (onClose ?? goBack)}
+      style={[styles.sheet, { marginTop }]}
+    >
       <LightStatusBar />
       <View style={styles.handle} />
       <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
@@ -50,7 +55,7 @@ export function Sheet({ title, hasBackButton, onClose, ...pageProps }: SheetProp
           onPress={onClose ?? goBack}
         />
       </View>
-      <Page {...pageProps} />
+      <Page {...pageProps} parentTop={marginTop} />
     </View>
   );
 }

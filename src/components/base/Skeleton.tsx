@@ -34,7 +34,7 @@ export function Skeleton({ height, width, radius = RADII.tile }: SkeletonProps):
 export function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')}>
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={[layout.row, styles.row]}>
           <Skeleton height={44} width={44} />

@@ -22,6 +22,8 @@ export function TabScreen({
       <ScrollView
         ref={scrollRef}
         showsVerticalScrollIndicator={false}
+        // Touches in a Panel pass through this view, which would use the first to hide the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottom + TAB_BAR_CLEARANCE }]}
       >
         {title && (

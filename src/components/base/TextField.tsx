@@ -1,7 +1,18 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, FONTS, RADII, SPACING, useTheme } from '@/theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
+import { DialogReadinessContext } from './Dialog';
 import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -18,7 +29,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   warning?: string;
   hint?: string;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
 }
 
 export function TextField({
@@ -31,6 +42,8 @@ export function TextField({
   warning,
   hint,
   style,
+  autoFocus,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -39,6 +52,15 @@ export function TextField({
   const problemColor = error ? 'danger' : warning ? 'warning' : null;
   const borderColor = colors[problemColor ?? (isFocused ? 'primary' : 'border')];
   const message = error ?? warning ?? hint;
+  const inputRef = useRef<TextInput>(null);
+  const isDialogReady = use(DialogReadinessContext);
+
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  useAnnouncement(error && `${label}: ${error}`);
+  // The native autoFocus shows no keyboard in an Android dialog, and selects no text on iOS.
+  useEffect(() => {
+    if (autoFocus && isDialogReady) inputRef.current?.focus();
+  }, [autoFocus, isDialogReady]);
 
   return (
     <View style={[styles.container, style]}>
@@ -50,7 +72,9 @@ export function TextField({
       <View style={[styles.box, { borderColor }, accessory ? styles.boxWithAccessory : null]}>
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && isDialogReady === null}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -71,7 +95,6 @@ export function TextField({
       {message && (
         <AppText
           role={problemColor ? 'alert' : undefined}
-          aria-live="polite"
           variant="secondary"
           color={problemColor ?? 'textSecondary'}
         >

@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { undoToast, useToastStore, type Toast } from '@/store/toastStore';
 import { createThemedStyles, layout, RADII, SPACING, TOUCH_TARGET } from '@/theme';
 import { AppText } from './AppText';
@@ -17,7 +17,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(toast.message), [toast.message]);
+  useAnnouncement(toast.message);
 
   return (
     <Animated.View role="status" entering={FadeInDown.duration(200)} style={styles.toast}>

@@ -2,6 +2,7 @@ export * from './AppText';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './Dialog';
 export * from './EmptyState';
 export * from './ExternalLink';
 export * from './FormField';

@@ -78,7 +78,8 @@ export function DayChart(props: DayChartProps): ReactElement {
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives no trait from role="slider", so VoiceOver could not step through the days.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={selectionLabel}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

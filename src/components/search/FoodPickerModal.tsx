@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
 import { useFoodHistory } from '@/hooks/useDiary';
-import { createThemedStyles } from '@/theme';
-import { EmptyState, Sheet } from '../base';
+import { Dialog, EmptyState, Sheet } from '../base';
 import type { FoodAmountHandler } from '../food/FoodAmountRow';
 import { SearchField } from './SearchField';
 import { SearchResultList } from './SearchResultList';
@@ -19,44 +17,31 @@ interface FoodPickerModalProps {
 export function FoodPickerModal(props: FoodPickerModalProps): ReactElement {
   const { title, initialText = '', onSelect, onClose } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
   const history = useFoodHistory();
   const [text, setText] = useState(initialText);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <View style={styles.backdrop}>
-        <Sheet title={title} onClose={onClose} hasOwnScrolling>
-          <SearchField autoFocus selectTextOnFocus value={text} onChangeText={setText} />
-          {history && (
-            <SearchResultList
-              text={text}
-              history={history}
-              onSelect={(food, amount) => {
-                onClose();
-                onSelect(food, amount);
-              }}
-              emptyState={
-                <EmptyState
-                  illustration="magnifier"
-                  title={t('addFood.noResults.title')}
-                  message={t('addFood.noResults.tryAnother')}
-                />
-              }
-            />
-          )}
-        </Sheet>
-      </View>
-    </Modal>
+    <Dialog onClose={onClose}>
+      <Sheet title={title} onClose={onClose} hasOwnScrolling>
+        <SearchField autoFocus selectTextOnFocus value={text} onChangeText={setText} />
+        {history && (
+          <SearchResultList
+            text={text}
+            history={history}
+            onSelect={(food, amount) => {
+              onClose();
+              onSelect(food, amount);
+            }}
+            emptyState={
+              <EmptyState
+                illustration="magnifier"
+                title={t('addFood.noResults.title')}
+                message={t('addFood.noResults.tryAnother')}
+              />
+            }
+          />
+        )}
+      </Sheet>
+    </Dialog>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.scrim },
-}));

@@ -14,6 +14,7 @@ import {
   type IconName,
 } from '@/components/base';
 import { HEIGHT_UNITS, WEIGHT_UNITS } from '@/domain/units';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useDayStore } from '@/store/dayStore';
 import { useSettingsStore } from '@/store/settingsStore';
@@ -78,6 +79,7 @@ export function BodyFields({ form }: { form: BodyForm }): ReactElement {
   const { field: sex, fieldState: sexState } = useController({ control, name: 'sex' });
   const { field: activity } = useController({ control, name: 'activity' });
   const { field: goal } = useController({ control, name: 'goal' });
+  useAnnouncement(sexState.error?.message);
 
   return (
     <>
