@@ -90,6 +90,8 @@ export function MyMealsTab({ destination, onQuickAdd }: MethodTabProps): ReactEl
           <SkeletonRows rowCount={5} />
         )
       }
+      // Android closes the panel of a row that it clips, as when the keyboard shortens the list.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

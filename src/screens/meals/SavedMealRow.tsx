@@ -1,7 +1,7 @@
 import { BOUNDS, sumNutrition } from '@tanjir/food-core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListGroup, ListRow, Panel } from '@/components/base';
+import { IconButton } from '@/components/base';
 import { FoodRow } from '@/components/food/FoodRow';
 import type { FoodItem, LoggedItem, SavedMeal } from '@/domain/records';
 import { getMealIllustration, getServingItems } from '@/domain/savedMeal';
@@ -9,7 +9,7 @@ import { useDestination } from '@/hooks/useDestination';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { Destination } from '@/navigation/routes';
-import { MealAmountPanel } from './MealAmountPanel';
+import { SavedMealPanel } from './SavedMealPanel';
 import { useOpenMealBuilder } from './useOpenMealBuilder';
 
 interface SavedMealRowProps {
@@ -27,7 +27,7 @@ export function SavedMealRow(props: SavedMealRowProps): ReactElement {
   const { addLabel } = useDestination(destination);
   const openBuilder = useOpenMealBuilder();
   const deleteRecords = useUndoableDelete();
-  const [openPanel, setOpenPanel] = useState<'menu' | 'amount' | null>(null);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
   const servingItems = getServingItems(meal);
   const size =
     meal.servings > 1
@@ -35,12 +35,12 @@ export function SavedMealRow(props: SavedMealRowProps): ReactElement {
       : t('common.itemCount', { count: meal.items.length });
 
   function addItems(items: FoodItem[]): void {
-    setOpenPanel(null);
+    setIsPanelOpen(false);
     onQuickAdd(items.map((item) => ({ ...item, inputMethod: 'meal' })));
   }
 
   function editMeal(editedMeal: Partial<SavedMeal>): void {
-    setOpenPanel(null);
+    setIsPanelOpen(false);
     openBuilder(editedMeal, destination);
   }
 
@@ -50,7 +50,7 @@ export function SavedMealRow(props: SavedMealRowProps): ReactElement {
   }
 
   function deleteMeal(): void {
-    setOpenPanel(null);
+    setIsPanelOpen(false);
     deleteRecords({ ids: [meal.id], message: t('common.deleted', { name: meal.name }) });
   }
 
@@ -67,39 +67,19 @@ export function SavedMealRow(props: SavedMealRowProps): ReactElement {
           <IconButton
             icon="ellipsis-horizontal"
             label={t('meals.actions', { name: meal.name })}
-            onPress={() => setOpenPanel('menu')}
+            onPress={() => setIsPanelOpen(true)}
           />
         }
       />
-      {openPanel === 'menu' && (
-        <Panel title={meal.name} onClose={() => setOpenPanel(null)}>
-          <ListGroup>
-            <ListRow
-              icon="scale-outline"
-              label={t('meals.chooseAmount')}
-              onPress={() => setOpenPanel('amount')}
-            />
-            <ListRow
-              icon="create-outline"
-              label={t('common.edit')}
-              onPress={() => editMeal(meal)}
-            />
-            <ListRow icon="copy-outline" label={t('meals.duplicate')} onPress={duplicateMeal} />
-            <ListRow
-              icon="trash-outline"
-              label={t('common.delete')}
-              isDestructive
-              onPress={deleteMeal}
-            />
-          </ListGroup>
-        </Panel>
-      )}
-      {openPanel === 'amount' && (
-        <MealAmountPanel
+      {isPanelOpen && (
+        <SavedMealPanel
           meal={meal}
           addLabel={addLabel}
           onAdd={addItems}
-          onClose={() => setOpenPanel(null)}
+          onEdit={() => editMeal(meal)}
+          onDuplicate={duplicateMeal}
+          onDelete={deleteMeal}
+          onClose={() => setIsPanelOpen(false)}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { sumNutrition } from '@tanjir/food-core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, Panel, SegmentedControl, Stepper } from '@/components/base';
+import { Card, Notice, SegmentedControl, Stepper } from '@/components/base';
 import { NutritionCard } from '@/components/food/NutritionCard';
 import { parseNumberInput } from '@/domain/numberInput';
 import type { FoodItem, SavedMeal } from '@/domain/records';
@@ -11,48 +11,61 @@ import { useFormatter } from '@/hooks/useFormatter';
 const UNITS = ['servings', 'grams'] as const;
 const UNIT_STEPS = { servings: 0.5, grams: 25 };
 
-interface MealAmountPanelProps {
-  meal: SavedMeal;
-  addLabel: string;
-  onAdd: (items: FoodItem[]) => void;
-  onClose: () => void;
+type MealUnit = (typeof UNITS)[number];
+
+interface MealAmount {
+  unit: MealUnit;
+  /** The quantity as typed. */
+  text: string;
+  quantity: number;
+  /** The chosen weight; null for a meal without a weight. */
+  grams: number | null;
+  /** The scaled items; null while the amount is not valid. */
+  items: FoodItem[] | null;
+  selectUnit: (unit: MealUnit) => void;
+  setText: (text: string) => void;
 }
 
-/** Chooses how much of a saved meal to log, in servings or in grams of the finished dish. */
-export function MealAmountPanel({
-  meal,
-  addLabel,
-  onAdd,
-  onClose,
-}: MealAmountPanelProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatInput, formatGrams } = useFormatter();
-  const [unit, setUnit] = useState<(typeof UNITS)[number]>('servings');
+/** How much of a saved meal to log, in servings or in grams of the finished dish. */
+export function useMealAmount(meal: SavedMeal): MealAmount {
+  const { formatInput } = useFormatter();
+  const [unit, setUnit] = useState<MealUnit>('servings');
   const [text, setText] = useState('1');
   const mealGrams = getMealGrams(meal);
   const mealSizes = { servings: meal.servings, grams: mealGrams ?? 1 };
   const quantity = parseNumberInput(text) ?? 0;
   const share = quantity / mealSizes[unit];
   const items = scaleItems(meal.items, share);
-  const isValid = share > 0 && items.every(isItemWithinBounds);
 
-  function selectUnit(nextUnit: typeof unit): void {
+  function selectUnit(nextUnit: MealUnit): void {
     const nextQuantity = share * mealSizes[nextUnit];
     setText(formatInput(nextUnit === 'grams' ? Math.round(nextQuantity) : nextQuantity));
     setUnit(nextUnit);
   }
 
+  return {
+    unit,
+    text,
+    quantity,
+    grams: mealGrams === null ? null : Math.round(mealGrams * share),
+    items: share > 0 && items.every(isItemWithinBounds) ? items : null,
+    selectUnit,
+    setText,
+  };
+}
+
+export function MealAmountFields({ amount }: { amount: MealAmount }): ReactElement {
+  const { unit, text, quantity, grams, items, selectUnit, setText } = amount;
+  const { t } = useTranslation();
+  const { formatGrams } = useFormatter();
+
   return (
-    <Panel
-      title={meal.name}
-      onClose={onClose}
-      footer={<Button label={addLabel} isDisabled={!isValid} onPress={() => onAdd(items)} />}
-    >
+    <>
       <NutritionCard
-        nutrition={isValid ? sumNutrition(items) : null}
-        note={mealGrams && isValid ? formatGrams(Math.round(mealGrams * share)) : undefined}
+        nutrition={items && sumNutrition(items)}
+        note={items && grams !== null ? formatGrams(grams) : undefined}
       />
-      {mealGrams !== null && (
+      {grams !== null && (
         <SegmentedControl
           label={t('portion.unit')}
           values={UNITS}
@@ -74,7 +87,7 @@ export function MealAmountPanel({
           onChangeText={setText}
         />
       </Card>
-      {!isValid && <Notice tone="error" message={t('meals.invalidAmount')} />}
-    </Panel>
+      {!items && <Notice tone="error" message={t('meals.invalidAmount')} />}
+    </>
   );
 }
