@@ -1,14 +1,16 @@
-import { parseFoodQuery, resolveAmount, type Food } from '@tanjir/food-core';
-import type { ReactElement } from 'react';
+import { parseFoodQuery, type Amount, type Food } from '@tanjir/food-core';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, SectionList, StyleSheet } from 'react-native';
-import { getSuggestedAmount, type FoodHistory } from '@/domain/foodHistory';
+import type { FoodHistory } from '@/domain/foodHistory';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLocalMutation } from '@/hooks/useLocalData';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { SPACING } from '@/theme';
 import { AppText, SkeletonRows } from '../base';
-import { FoodAmountRow, type FoodAmountHandler } from '../food/FoodAmountRow';
+import type { FoodAmountHandler } from '../food/FoodAmountRow';
 import { RemoteStatus } from './RemoteStatus';
+import { SearchResultRow } from './SearchResultRow';
 import { useRemoteResults } from './useRemoteResults';
 import { useSearchResults, useSuggestions, type FoodSection } from './useSearchSections';
 
@@ -40,26 +42,31 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
     remote.foods.length > 0 ? [{ name: 'remote', foods: remote.foods }] : [];
   const sections = results ? [...results.sections, ...remoteSections] : suggestions;
   const isComplete = sections !== undefined && remote.status !== 'loading';
-  const query = parseFoodQuery(results?.text ?? '');
+  const resultText = results?.text ?? '';
+  const query = useMemo(() => parseFoodQuery(resultText), [resultText]);
   const hasSectionTitles = !(isCompact && results);
 
-  function addCaching(handler: FoodAmountHandler): FoodAmountHandler {
-    return (food, amount) => {
-      if (remote.foods.includes(food)) cacheFood.mutate(food);
-      handler(food, amount);
-    };
+  function chooseFood(food: Food, amount: Amount, handler?: FoodAmountHandler): void {
+    if (remote.foods.includes(food)) cacheFood.mutate(food);
+    handler?.(food, amount);
   }
 
+  const selectFood = useStableCallback((food: Food, amount: Amount) =>
+    chooseFood(food, amount, onSelect),
+  );
+  const addFood = useStableCallback((food: Food, amount: Amount) =>
+    chooseFood(food, amount, onQuickAdd),
+  );
+
   function renderFood({ item: food }: { item: Food }): ReactElement {
-    const typedAmount = query.amount && resolveAmount(query.amount, food);
     return (
-      <FoodAmountRow
+      <SearchResultRow
         food={food}
-        amount={typedAmount ?? getSuggestedAmount(food, history)}
-        highlightText={query.foodText}
+        query={query}
+        history={history}
         isAdded={addedFoodIds?.has(food.id)}
-        onSelect={addCaching(onSelect)}
-        onQuickAdd={onQuickAdd && addCaching(onQuickAdd)}
+        onSelect={selectFood}
+        onQuickAdd={onQuickAdd && addFood}
       />
     );
   }

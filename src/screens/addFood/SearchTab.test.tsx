@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import * as FoodAmountRowModule from '@/components/food/FoodAmountRow';
 import { renderApp } from '../../../dev/testing/renderApp';
 import * as MethodTabsModule from './MethodTabs';
 
@@ -31,6 +32,29 @@ it('does not render the sheet again while the user types', async () => {
   await screen.findByRole('button', { name: 'Dodaj: Sarma' });
 
   expect(methodTabs).not.toHaveBeenCalled();
+});
+
+it('does not render the listed rows for a keystroke before its results arrive', async () => {
+  const foodAmountRow = jest.spyOn(FoodAmountRowModule, 'FoodAmountRow');
+  const searchField = await openSearch();
+  fireEvent.changeText(searchField, 'sarma');
+  await screen.findByRole('button', { name: 'Dodaj: Sarma' });
+  foodAmountRow.mockClear();
+
+  fireEvent.changeText(searchField, 'sarma s');
+
+  expect(foodAmountRow).not.toHaveBeenCalled();
+});
+
+it('releases the selection of a quick add when the cursor moves', async () => {
+  const searchField = await openSearch();
+  fireEvent.changeText(searchField, 'sarma');
+  fireEvent.press(await screen.findByRole('button', { name: 'Dodaj: Sarma' }));
+  expect(searchField).toHaveProp('selection', { start: 0, end: 5 });
+
+  fireEvent(searchField, 'selectionChange', { nativeEvent: { selection: { start: 2, end: 2 } } });
+
+  expect(searchField.props.selection).toBeUndefined();
 });
 
 it('passes the first tap through to a result while the keyboard is open', async () => {

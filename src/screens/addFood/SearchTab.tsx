@@ -48,7 +48,8 @@ export function SearchTab(props: MethodTabProps): ReactElement {
         value={text}
         selection={selection}
         onChangeText={changeText}
-        onPressIn={() => setSelection(undefined)}
+        // While `selection` is set, a phone reverts every move of the cursor.
+        onSelectionChange={() => setSelection(undefined)}
       />
       {history && barcode && <BarcodeSearchResult {...props} barcode={barcode} history={history} />}
       {history && !barcode && (

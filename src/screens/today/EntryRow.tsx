@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -13,8 +13,11 @@ import { createThemedStyles, SPACING } from '@/theme';
 const DELETE_DISTANCE = 96;
 /** A drag must be clearly horizontal before the row takes it from the scroll view. */
 const DRAG_ACTIVATION_DISTANCE = 20;
+/** A drag to the right has no action; by default it would stop the scrolling after 10 points. */
+const UNREACHABLE_DISTANCE = 10_000;
 
-export function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
+/** Memoized, since every write refreshes the day and a row's gesture is costly to rebuild. */
+export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useMainNavigation();
@@ -32,6 +35,7 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
     <ReanimatedSwipeable
       rightThreshold={DELETE_DISTANCE}
       dragOffsetFromRightEdge={DRAG_ACTIVATION_DISTANCE}
+      dragOffsetFromLeftEdge={UNREACHABLE_DISTANCE}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (isDragging.current = true)}
       onSwipeableClose={() => (isDragging.current = false)}
@@ -55,7 +59,7 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactElement {
       />
     </ReanimatedSwipeable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.card },

@@ -40,8 +40,8 @@ export function WeekStrip({ targets }: { targets: readonly Target[] }): ReactEle
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offset.set(translationX / 2))
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) > SWIPE_DISTANCE) {
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) > SWIPE_DISTANCE) {
         scheduleOnRN(shiftWeek, -Math.sign(translationX));
         offset.set(-translationX / 2);
       }
