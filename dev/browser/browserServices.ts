@@ -12,4 +12,5 @@ export const browserServices: Partial<AppServices> = {
   secureStore: unencryptedStore,
   DatePicker: BrowserDatePicker,
   openSettings: showSettingsNotice,
+  setColorScheme: () => undefined,
 };

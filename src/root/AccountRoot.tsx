@@ -27,7 +27,11 @@ export function AccountRoot(): ReactElement | null {
     return () => {
       clearToasts();
       queryClient.clear();
-      void opening.then((openedAccount) => closeAccount(runtime, openedAccount));
+      // A failure to open has already reached the error boundary.
+      void opening.then(
+        (openedAccount) => closeAccount(runtime, openedAccount),
+        () => undefined,
+      );
     };
   }, [queryClient, runtime, showBoundary]);
 

@@ -21,7 +21,7 @@ export function createApp(services: AppServices): ComponentType {
       <GestureHandlerRootView style={layout.fill}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <ThemeProvider>
+            <ThemeProvider setColorScheme={services.setColorScheme}>
               <ThemedStatusBar />
               <ErrorBoundary
                 FallbackComponent={RecoveryScreen}

@@ -70,6 +70,20 @@ beforeEach(async () => {
   account.drafts.setState({ meal: { items: [ITEM] } });
 });
 
+it('closes the database when the account fails to open', async () => {
+  const connection = {
+    query: jest.fn().mockRejectedValue(new Error('disk full')),
+    close: jest.fn(),
+  };
+  const databaseFiles = { ...runtime.databaseFiles, openUserDatabase: async () => connection };
+
+  await expect(openAccount({ ...runtime, databaseFiles }, account.user)).rejects.toThrow(
+    'disk full',
+  );
+
+  expect(connection.close).toHaveBeenCalledTimes(1);
+});
+
 it('opens and logs offline with an expired access token, and uploads later', async () => {
   server.expireAccessTokens();
   server.setNetwork('offline');
@@ -115,6 +129,14 @@ describe('a requested sign-out', () => {
     await account.repositories.deletions.softDelete([entry.id]);
     expect(await uploadBeforeSignOut(account)).toBe(0);
     expect(countServerEntries()).toBe(0);
+  });
+
+  it("erases the account's draft images and no other account's", async () => {
+    await services.imageStore.saveImage(account.user.id, 'own.jpg', 'own');
+    await services.imageStore.saveImage('other-user', 'other.jpg', 'other');
+    await signOut(runtime);
+    await closeAccount(runtime, account);
+    expect([...services.imageStore.files.values()]).toEqual(['other']);
   });
 
   it('erases the local data, also offline', async () => {

@@ -1,4 +1,5 @@
 import { createRepositories, type Repositories } from '@/database/repositories';
+import type { SqlConnection } from '@/database/sqlConnection';
 import { openUserDatabase, type UserDatabase } from '@/database/userDatabase';
 import { loadDraftStore, type DraftStore } from '@/store/draftStore';
 import { completeErasure } from './accountErasure';
@@ -16,10 +17,13 @@ export interface Account {
   sync: SyncEngine;
 }
 
-export async function openAccount(runtime: Runtime, user: User): Promise<Account> {
-  const { databaseFiles, getCurrentTime, createId, catalog } = runtime;
-  await completeErasure(runtime);
-  const database = await openUserDatabase(await databaseFiles.openUserDatabase(user.id));
+async function loadAccount(
+  runtime: Runtime,
+  user: User,
+  connection: SqlConnection,
+): Promise<Account> {
+  const { getCurrentTime, createId, catalog } = runtime;
+  const database = await openUserDatabase(connection);
   const context = { database, userId: user.id, getCurrentTime, createId };
   const repositories = createRepositories(context, catalog);
   // Completes the deletions whose undo period was cut short when the app last exited.
@@ -29,6 +33,18 @@ export async function openAccount(runtime: Runtime, user: User): Promise<Account
     exchangeChanges(runtime.api, user.id, request),
   );
   return { user, database, repositories, sync, drafts: await loadDraftStore(user.id) };
+}
+
+export async function openAccount(runtime: Runtime, user: User): Promise<Account> {
+  await completeErasure(runtime);
+  const connection = await runtime.databaseFiles.openUserDatabase(user.id);
+  try {
+    return await loadAccount(runtime, user, connection);
+  } catch (error) {
+    // expo-sqlite counts references, and refuses to delete a file that is still open.
+    await connection.close();
+    throw error;
+  }
 }
 
 /** After an expired session the records stay, so that unsynced ones upload at the next sign-in. */

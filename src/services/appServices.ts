@@ -54,6 +54,8 @@ export interface AppServices {
   DatePicker: ComponentType<DatePickerProps>;
   /** Opens the app's page in the phone's settings. */
   openSettings: () => Promise<void>;
+  /** Themes the keyboard and the system's dialogs; `unspecified` follows the phone. */
+  setColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
   getCurrentTime: () => Date;
   createId: () => string;
   /** Absent unless a Sentry DSN is configured. */

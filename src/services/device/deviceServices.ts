@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
+import { Appearance } from 'react-native';
 import { NativeDatePicker } from '@/components/base/NativeDatePicker';
 import type { AppServices } from '../appServices';
 import { csvSharing } from './csvSharing';
@@ -15,6 +16,7 @@ export const deviceServices: Omit<AppServices, 'http' | 'billing'> = {
   secureStore: SecureStore,
   DatePicker: NativeDatePicker,
   openSettings,
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   getCurrentTime: () => new Date(),
   createId: randomUUID,
 };
