@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { Destination } from '@/navigation/routes';
+import { useMainNavigation, type Destination } from '@/navigation/routes';
 import { useDayStore } from '@/store/dayStore';
 import { layout, TOUCH_TARGET } from '@/theme';
 import { AppText, Badge, Icon, IllustrationTile, Menu, Touchable } from '../base';
 
-export const SLOT_ILLUSTRATIONS: Record<Slot, string> = {
+const SLOT_ILLUSTRATIONS: Record<Slot, string> = {
   breakfast: 'sunrise',
   lunch: 'sun',
   dinner: 'moon',
@@ -17,12 +17,12 @@ export const SLOT_ILLUSTRATIONS: Record<Slot, string> = {
 
 interface DestinationTitleProps {
   destination: Destination;
-  onChange: (destination: Destination) => void;
 }
 
-/** A sheet's title that names where the food goes, and switches the slot. */
-export function DestinationTitle({ destination, onChange }: DestinationTitleProps): ReactElement {
+/** A sheet's title that names where the food goes, and switches the slot in the route's parameters. */
+export function DestinationTitle({ destination }: DestinationTitleProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useMainNavigation();
   const { formatRelativeDate } = useFormatter();
   const today = useDayStore((state) => state.today);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -57,7 +57,7 @@ export function DestinationTitle({ destination, onChange }: DestinationTitleProp
             label: t(`common.slots.${slot}`),
             leading: <IllustrationTile name={SLOT_ILLUSTRATIONS[slot]} size={38} />,
             isSelected: slot === destination.slot,
-            onPress: () => onChange({ ...destination, slot }),
+            onPress: () => navigation.setParams({ destination: { ...destination, slot } }),
           }))}
         />
       )}

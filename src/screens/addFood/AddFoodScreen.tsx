@@ -53,12 +53,7 @@ export function AddFoodScreen({ route, navigation }: MainScreenProps<'AddFood'>)
 
   return (
     <Sheet
-      title={
-        <DestinationTitle
-          destination={destination}
-          onChange={(changed) => navigation.setParams({ destination: changed })}
-        />
-      }
+      title={<DestinationTitle destination={destination} />}
       hasOwnScrolling
       footer={
         lastAddition && (

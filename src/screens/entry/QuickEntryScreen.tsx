@@ -8,10 +8,7 @@ import { useDestination } from '@/hooks/useDestination';
 import type { MainScreenProps } from '@/navigation/routes';
 import { QuickItemFields, useQuickItemForm } from './QuickItemForm';
 
-export function QuickEntryScreen({
-  route,
-  navigation,
-}: MainScreenProps<'QuickEntry'>): ReactElement {
+export function QuickEntryScreen({ route }: MainScreenProps<'QuickEntry'>): ReactElement {
   const { destination, kcal } = route.params;
   const { t } = useTranslation();
   const { addLabel, addAndClose, isAdding, close } = useDestination(destination);
@@ -21,12 +18,7 @@ export function QuickEntryScreen({
 
   return (
     <Sheet
-      title={
-        <DestinationTitle
-          destination={destination}
-          onChange={(changed) => navigation.setParams({ destination: changed })}
-        />
-      }
+      title={<DestinationTitle destination={destination} />}
       hasBackButton
       onClose={close}
       footer={<Button label={addLabel} isLoading={isAdding} onPress={() => void submit()} />}

@@ -16,10 +16,7 @@ import { RecipeCard } from './RecipeCard';
 import { SourceNote } from './SourceNote';
 import { useRemainingNote } from './useRemainingNote';
 
-export function PortionPickerScreen({
-  route,
-  navigation,
-}: MainScreenProps<'PortionPicker'>): ReactElement {
+export function PortionPickerScreen({ route }: MainScreenProps<'PortionPicker'>): ReactElement {
   const { food, amount, ...logging } = route.params;
   const { destination, inputMethod, estimateId } = logging;
   const { t } = useTranslation();
@@ -33,12 +30,7 @@ export function PortionPickerScreen({
 
   return (
     <Sheet
-      title={
-        <DestinationTitle
-          destination={destination}
-          onChange={(changed) => navigation.setParams({ destination: changed })}
-        />
-      }
+      title={<DestinationTitle destination={destination} />}
       hasBackButton
       onClose={close}
       footer={

@@ -22,7 +22,7 @@ import { useSaveReview } from './useSaveReview';
 type Dialog =
   { kind: 'add' | 'mealName' } | { kind: 'edit' | 'replace'; index: number; row: ReviewRow };
 
-export function ReviewScreen({ route, navigation }: MainScreenProps<'Review'>): ReactElement {
+export function ReviewScreen({ route }: MainScreenProps<'Review'>): ReactElement {
   const { destination, estimate, photoUri } = route.params;
   const { t } = useTranslation();
   const review = useReviewRows(estimate);
@@ -39,62 +39,55 @@ export function ReviewScreen({ route, navigation }: MainScreenProps<'Review'>): 
   }
 
   return (
-    <>
-      <Sheet
-        title={
-          <DestinationTitle
-            destination={destination}
-            onChange={(changed) => navigation.setParams({ destination: changed })}
-          />
-        }
-        hasBackButton
-        onClose={close}
-        footer={
-          <ReviewFooter
-            items={items}
-            incompleteRow={review.incompleteRow}
-            isSaving={saving.isRunning}
-            onSave={() => saving.run(items)}
-            onSaveAsMeal={() => setDialog({ kind: 'mealName' })}
-          />
-        }
-      >
-        <ReviewSource text={estimate.inputText} photoUri={photoUri} />
-        <View style={layout.tightStack}>
-          <View style={[layout.baselineRow, styles.heading]}>
-            <AppText role="heading" variant="section">
-              {t('estimates.review.title')}
-            </AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {t('estimates.review.confidenceHeading')}
-            </AppText>
-          </View>
-          {rows.map((row, index) =>
-            row.isRemoved ? (
-              <RemovedRow key={index} row={row} onChange={(changed) => updateRow(index, changed)} />
-            ) : (
-              <RowCard
-                key={index}
-                row={row}
-                isPhotoMatch={estimate.kind === 'photo' && index === 0}
-                onChange={(changed) => updateRow(index, changed)}
-                onEdit={() => setDialog({ kind: 'edit', index, row })}
-                onSearch={() => setDialog({ kind: 'replace', index, row })}
-              />
-            ),
-          )}
-        </View>
-        {sideFoods.length > 0 && (
-          <FoodChips title={t('estimates.review.sides')} foods={sideFoods} onSelect={addFood} />
-        )}
-        <Button
-          label={t('estimates.review.addItem')}
-          icon="add"
-          variant="text"
-          isSmall
-          onPress={() => setDialog({ kind: 'add' })}
+    <Sheet
+      title={<DestinationTitle destination={destination} />}
+      hasBackButton
+      onClose={close}
+      footer={
+        <ReviewFooter
+          items={items}
+          incompleteRow={review.incompleteRow}
+          isSaving={saving.isRunning}
+          onSave={() => saving.run(items)}
+          onSaveAsMeal={() => setDialog({ kind: 'mealName' })}
         />
-      </Sheet>
+      }
+    >
+      <ReviewSource text={estimate.inputText} photoUri={photoUri} />
+      <View style={layout.tightStack}>
+        <View style={[layout.baselineRow, styles.heading]}>
+          <AppText role="heading" variant="section">
+            {t('estimates.review.title')}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t('estimates.review.confidenceHeading')}
+          </AppText>
+        </View>
+        {rows.map((row, index) =>
+          row.isRemoved ? (
+            <RemovedRow key={index} row={row} onChange={(changed) => updateRow(index, changed)} />
+          ) : (
+            <RowCard
+              key={index}
+              row={row}
+              isPhotoMatch={estimate.kind === 'photo' && index === 0}
+              onChange={(changed) => updateRow(index, changed)}
+              onEdit={() => setDialog({ kind: 'edit', index, row })}
+              onSearch={() => setDialog({ kind: 'replace', index, row })}
+            />
+          ),
+        )}
+      </View>
+      {sideFoods.length > 0 && (
+        <FoodChips title={t('estimates.review.sides')} foods={sideFoods} onSelect={addFood} />
+      )}
+      <Button
+        label={t('estimates.review.addItem')}
+        icon="add"
+        variant="text"
+        isSmall
+        onPress={() => setDialog({ kind: 'add' })}
+      />
       {dialog?.kind === 'edit' && (
         <RowPanel
           row={dialog.row}
@@ -121,7 +114,7 @@ export function ReviewScreen({ route, navigation }: MainScreenProps<'Review'>): 
       )}
       {dialog?.kind === 'mealName' && <MealNamePanel onSubmit={saveAsMeal} onClose={closeDialog} />}
       <DiscardPanel guard={guard} />
-    </>
+    </Sheet>
   );
 }
 
