@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { layout, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { IllustrationTile } from './Illustration';
@@ -17,10 +18,11 @@ export function EmptyState({
   message,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
+  useAnnouncement(title);
   return (
     <View style={[layout.center, styles.container]}>
       <IllustrationTile name={illustration} size={88} color="primaryTint" />
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText role="heading" variant="heading" isCentered>
           {title}
         </AppText>

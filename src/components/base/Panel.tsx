@@ -70,6 +70,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,

@@ -5,6 +5,9 @@ import { createThemedStyles, layout, RADII, SPACING, TOUCH_TARGET } from '@/them
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+/** The segments share one row, so their labels grow less than other text. */
+const MAX_LABEL_SCALE = 1.3;
+
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
   label: string;
@@ -26,6 +29,8 @@ export function SegmentedControl<Value extends string | number>({
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {values.map((value) => {
         const isSelected = value === selectedValue;
+        // A single word cannot wrap, so only a segment with several words gives up width.
+        const canWrap = getLabel(value).includes(' ');
         return (
           <Touchable
             key={value}
@@ -35,9 +40,19 @@ export function SegmentedControl<Value extends string | number>({
               playHaptic('selection');
               onSelect(value);
             }}
-            style={[layout.center, styles.segment, isSelected && styles.selected]}
+            style={[
+              layout.center,
+              styles.segment,
+              canWrap && layout.shrink,
+              isSelected && styles.selected,
+            ]}
           >
-            <AppText variant="action" color={isSelected ? 'text' : 'textSecondary'} isCentered>
+            <AppText
+              variant="action"
+              color={isSelected ? 'text' : 'textSecondary'}
+              isCentered
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {getLabel(value)}
             </AppText>
           </Touchable>
@@ -56,7 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.tile,

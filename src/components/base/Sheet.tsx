@@ -64,6 +64,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sheet: {
     flex: 1,
     overflow: 'hidden',
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,

@@ -19,6 +19,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Keeps the label for screen readers only, where the placeholder or context says enough. */
   isLabelHidden?: boolean;
+  /** Limits the label's growth with the text size, where a second line would misalign a row. */
+  maxLabelScale?: number;
   icon?: IconName;
   /** A unit shown after the value. */
   suffix?: string;
@@ -35,6 +37,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   isLabelHidden,
+  maxLabelScale = MAX_FONT_SCALE,
   icon,
   suffix,
   accessory,
@@ -65,7 +68,12 @@ export function TextField({
   return (
     <View style={[styles.container, style]}>
       {!isLabelHidden && (
-        <AppText aria-hidden variant="label" color="textSecondary">
+        <AppText
+          aria-hidden
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxLabelScale}
+        >
           {label}
         </AppText>
       )}

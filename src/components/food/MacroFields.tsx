@@ -6,6 +6,9 @@ import { layout } from '@/theme';
 import { FormField } from '../base';
 import { MACROS, type Macro } from './macros';
 
+/** The longest label then fits a third of a 360-point screen. */
+const MAX_LABEL_SCALE = 1.1;
+
 interface MacroFieldsProps<Values extends Record<Macro['field'], string>, Output> {
   control: Control<Values, unknown, Output>;
   placeholder?: string;
@@ -29,6 +32,7 @@ export function MacroFields<Values extends Record<Macro['field'], string>, Outpu
           control={control}
           name={field as FieldPath<Values>}
           label={t(`common.macros.${name}`)}
+          maxLabelScale={MAX_LABEL_SCALE}
           suffix="g"
           inputMode="decimal"
           selectTextOnFocus
