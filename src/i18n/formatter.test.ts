@@ -1,3 +1,4 @@
+import { createQuickItem } from '@/domain/foodItem';
 import { buildPortion } from '../../dev/testing/itemFactories';
 import { createFormatter } from './formatter';
 
@@ -7,6 +8,15 @@ const SLICE = buildPortion(30, {
   label: 'slice',
   labelLocal: 'kriška',
   plurals: { other: 'slices', fewLocal: 'kriške', otherLocal: 'kriški' },
+});
+
+it.each([
+  [0, 'Samo kalorije'],
+  [5, 'P 5 · UH 0 · M 0'],
+])('describes a quick entry with %d g of protein', (proteinG, expectedText) => {
+  const item = createQuickItem('Kolač', { kcal: 300, proteinG, carbsG: 0, fatG: 0 });
+
+  expect(serbian.formatItemAmount(item)).toBe(expectedText);
 });
 
 it.each([

@@ -107,6 +107,12 @@ export function createFormatter(language: Language): Formatter {
     });
   }
 
+  function formatItemAmount(item: FoodItem): string {
+    if (item.grams !== null) return formatAmount({ ...item, grams: item.grams });
+    const hasMacros = item.proteinG + item.carbsG + item.fatG > 0;
+    return hasMacros ? formatMacros(item) : t('common.caloriesOnly');
+  }
+
   return {
     ...createDateFormatter(language),
     formatNumber,
@@ -117,8 +123,7 @@ export function createFormatter(language: Language): Formatter {
     formatInput: (value) => inputFormat.format(value),
     formatKcal: (kcal) => `${formatNumber(kcal)}\u00a0kcal`,
     formatMacros,
-    formatItemAmount: (item) =>
-      item.grams === null ? formatMacros(item) : formatAmount({ ...item, grams: item.grams }),
+    formatItemAmount,
     formatName: (food) => (language === 'sr' ? food.nameLocal : food.name),
   };
 }

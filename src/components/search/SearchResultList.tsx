@@ -1,5 +1,5 @@
 import { parseFoodQuery, type Amount, type Food } from '@tanjir/food-core';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, SectionList, StyleSheet } from 'react-native';
 import type { FoodHistory } from '@/domain/foodHistory';
@@ -45,6 +45,11 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
   const resultText = results?.text ?? '';
   const query = useMemo(() => parseFoodQuery(resultText), [resultText]);
   const hasSectionTitles = !(isCompact && results);
+  const listRef = useRef<SectionList<Food, FoodSection>>(null);
+
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [resultText]);
 
   function chooseFood(food: Food, amount: Amount, handler?: FoodAmountHandler): void {
     if (remote.foods.includes(food)) cacheFood.mutate(food);
@@ -73,6 +78,7 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
 
   return (
     <SectionList<Food, FoodSection>
+      ref={listRef}
       sections={(sections ?? []).map((section) => ({
         ...section,
         key: section.name,
