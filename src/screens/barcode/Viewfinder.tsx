@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/base';
 import { CameraHint } from '@/components/camera/CameraHint';
+import { MASK_SHADOW } from '@/components/camera/cameraMask';
 import { createThemedStyles, layout, RADII, SPACING } from '@/theme';
-
-/** Wider than any screen, so that the shadow dims all of the preview outside the frame. */
-const MASK_SHADOW = '0 0 0 1000px rgba(11, 17, 32, 0.42)';
 
 interface ViewfinderProps {
   repeatedBarcode: string | null;

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button, Icon, Touchable } from '@/components/base';
 import { CameraHint } from '@/components/camera/CameraHint';
 import { CameraPreview } from '@/components/camera/CameraPreview';
+import { MASK_SHADOW } from '@/components/camera/cameraMask';
 import type { CameraControls } from '@/components/camera/LiveCamera';
 import type { ImageKind } from '@/services/api/estimatesApi';
 import { playHaptic } from '@/services/device/haptics';
@@ -87,7 +88,7 @@ export function CaptureView(props: CaptureViewProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { paddingTop: SPACING.xxl, paddingBottom: SPACING.lg },
-  guide: { height: '100%', borderWidth: 2.5, borderColor: colors.onAccent, opacity: 0.85 },
+  guide: { height: '100%', borderWidth: 2.5, borderColor: colors.onAccent, boxShadow: MASK_SHADOW },
   photo: { maxHeight: 280, aspectRatio: 1, borderRadius: RADII.pill },
   label: { width: '68%', maxHeight: 380, borderRadius: RADII.card },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },

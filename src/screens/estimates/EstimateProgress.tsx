@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { AppText, Card, SkeletonRows } from '@/components/base';
+import { View } from 'react-native';
+import { AppText, Button, Card, SkeletonRows } from '@/components/base';
 import type { EstimateKind } from '@/services/api/estimatesApi';
-import { layout, useTheme } from '@/theme';
+import { layout } from '@/theme';
 
-export function EstimateProgress({ kind }: { kind: EstimateKind }): ReactElement {
+interface EstimateProgressProps {
+  kind: EstimateKind;
+  onCancel: () => void;
+}
+
+/** Cancel is here and not in place of the submit button, where a double tap would press it. */
+export function EstimateProgress({ kind, onCancel }: EstimateProgressProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Card style={layout.tightStack}>
-      <View role="status" aria-live="polite" style={layout.row}>
-        <View style={layout.grow}>
+      <View style={layout.row}>
+        <View role="status" aria-live="polite" style={layout.grow}>
           <AppText variant="section">{t(`estimates.${kind}.pending`)}</AppText>
           <AppText variant="secondary" color="textSecondary">
             {t('estimates.pendingHint')}
           </AppText>
         </View>
-        <ActivityIndicator color={colors.primary} />
+        <Button label={t('common.cancel')} variant="secondary" isSmall onPress={onCancel} />
       </View>
       <SkeletonRows rowCount={2} />
     </Card>

@@ -9,7 +9,6 @@ import { useEstimateDrafts } from '@/hooks/useEstimateDrafts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Estimate, ImageKind } from '@/services/api/estimatesApi';
 import type { EstimateFailure } from '@/services/estimates/estimateFailure';
-import { showToast } from '@/store/toastStore';
 import type { MethodTabProps } from '../addFood/methodTabProps';
 import { CaptureView, type ImageSource } from './CaptureView';
 import { EstimateProgress } from './EstimateProgress';
@@ -26,6 +25,7 @@ const IMAGE_FAILURES: EstimateFailure[] = [
 ];
 
 export interface CapturedImage {
+  kind: ImageKind;
   uri: string;
   barcode?: string;
 }
@@ -42,7 +42,7 @@ function useCapturedImage(kind: ImageKind, barcode: string | undefined): Capture
   const [draft] = useDraft(kind);
   const uri = useMemo(() => draft && getImageUri(draft), [draft, getImageUri]);
   if (!draft || !uri || (barcode && barcode !== draft.barcode)) return null;
-  return { uri, barcode: draft.barcode };
+  return { kind, uri, barcode: draft.barcode };
 }
 
 /** Takes or picks an image, keeps it as a draft and requests its estimate. */
@@ -52,7 +52,7 @@ export function ImageTab(props: ImageTabProps): ReactElement {
   const isOnline = useIsOnline();
   const { saveImageDraft, getImageUri, deleteDraft } = useEstimateDrafts();
   const image = useCapturedImage(kind, barcode);
-  const request = useEstimateRequest((estimate) => image && onReady(estimate, image));
+  const request = useEstimateRequest(onReady);
   const { failure } = request;
 
   const capture = useMutation({
@@ -60,13 +60,11 @@ export function ImageTab(props: ImageTabProps): ReactElement {
       const sourceUri = await getSourceUri();
       return sourceUri && getImageUri(await saveImageDraft({ kind, sourceUri, barcode }));
     },
-    onError: () => showToast({ message: t('estimates.captureFailed'), tone: 'error' }),
-    gcTime: 0,
   });
   const isPending = request.isPending || capture.isPending;
 
-  function estimateImage(imageUri: string | null): void {
-    if (imageUri) request.start({ kind, imageUri });
+  function estimateNewImage(uri: string | null): void {
+    if (uri) request.start({ kind, uri, barcode });
   }
 
   function cancelEstimate(): void {
@@ -99,10 +97,11 @@ export function ImageTab(props: ImageTabProps): ReactElement {
     return (
       <TabPage>
         {offlineNotice || barcodeNotice}
+        {capture.isError && <Notice tone="error" message={t('estimates.captureFailed')} />}
         <CaptureView
           kind={kind}
           isBusy={capture.isPending}
-          onCapture={(source) => capture.mutate(source, { onSuccess: estimateImage })}
+          onCapture={(source) => capture.mutate(source, { onSuccess: estimateNewImage })}
         />
       </TabPage>
     );
@@ -112,15 +111,14 @@ export function ImageTab(props: ImageTabProps): ReactElement {
   return (
     <TabPage
       actions={
-        isPending ? (
-          <Button label={t('common.cancel')} variant="secondary" onPress={cancelEstimate} />
-        ) : isImageRejected ? (
+        isImageRejected ? (
           <Button label={t('estimates.retakeImage')} icon="camera" onPress={retakeImage} />
         ) : (
           <Button
             label={t(failure ? 'common.retry' : `estimates.${kind}.submit`)}
             icon={failure ? 'refresh' : 'sparkles'}
-            onPress={() => estimateImage(image.uri)}
+            isLoading={isPending}
+            onPress={() => request.start(image)}
           />
         )
       }
@@ -130,7 +128,7 @@ export function ImageTab(props: ImageTabProps): ReactElement {
           <Chip icon="trash-outline" label={t('estimates.discardImage')} onPress={discardImage} />
         )}
       </DraftImage>
-      {isPending && <EstimateProgress kind={kind} />}
+      {isPending && <EstimateProgress kind={kind} onCancel={cancelEstimate} />}
       {failure && (
         <FailureView
           kind={kind}

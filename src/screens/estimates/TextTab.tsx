@@ -84,17 +84,14 @@ export function TextTab(props: MethodTabProps): ReactElement {
   return (
     <TabPage
       actions={
-        isPending ? (
-          <Button label={t('common.cancel')} variant="secondary" onPress={request.reset} />
-        ) : (
-          <Button
-            label={t(failure ? 'common.retry' : 'estimates.text.submit')}
-            icon={failure ? 'refresh' : 'sparkles'}
-            isSmall={isCompact}
-            isDisabled={!hasText || isTooLong}
-            onPress={submitText}
-          />
-        )
+        <Button
+          label={t(failure ? 'common.retry' : 'estimates.text.submit')}
+          icon={failure ? 'refresh' : 'sparkles'}
+          isSmall={isCompact}
+          isLoading={isPending}
+          isDisabled={!hasText || isTooLong}
+          onPress={submitText}
+        />
       }
     >
       <TextField
@@ -121,7 +118,7 @@ export function TextTab(props: MethodTabProps): ReactElement {
       {!isOnline && !failure && (
         <Notice tone="warning" icon="cloud-offline" message={t('common.errors.needsInternet')} />
       )}
-      {isPending && <EstimateProgress kind="text" />}
+      {isPending && <EstimateProgress kind="text" onCancel={request.reset} />}
       {failure && (
         <FailureView
           kind="text"

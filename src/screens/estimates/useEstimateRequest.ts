@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { Estimate, ImageKind } from '@/services/api/estimatesApi';
+import type { Estimate, EstimateInput, ImageKind } from '@/services/api/estimatesApi';
 import { getEstimateFailure, type EstimateFailure } from '@/services/estimates/estimateFailure';
 import { requestEstimate } from '@/services/estimates/requestEstimate';
 
-type EstimateSource = { kind: 'text'; text: string } | { kind: ImageKind; imageUri: string };
+type EstimateSource = { kind: 'text'; text: string } | { kind: ImageKind; uri: string };
 
-export interface EstimateRequest {
+export interface EstimateRequest<Source> {
   /** Does nothing while a request is pending. */
-  start: (source: EstimateSource) => void;
+  start: (source: Source) => void;
   /** Cancels a pending request, or clears the failure of the last one. */
   reset: () => void;
   isPending: boolean;
@@ -17,26 +17,28 @@ export interface EstimateRequest {
 }
 
 /** Runs one estimate at a time, and cancels it when the calling component unmounts. */
-export function useEstimateRequest(onReady: (estimate: Estimate) => void): EstimateRequest {
+export function useEstimateRequest<Source extends EstimateSource>(
+  onReady: (estimate: Estimate, source: Source) => void,
+): EstimateRequest<Source> {
   const { api, imageStore } = useRuntime();
   const pendingController = useRef<AbortController | null>(null);
 
+  async function createInput(source: EstimateSource): Promise<EstimateInput> {
+    if (source.kind === 'text') return source;
+    return { kind: source.kind, image: await imageStore.createFormPart(source.uri) };
+  }
+
   const mutation = useMutation({
-    async mutationFn({ source, signal }: { source: EstimateSource; signal: AbortSignal }) {
-      const input =
-        source.kind === 'text'
-          ? source
-          : { kind: source.kind, image: await imageStore.createFormPart(source.imageUri) };
-      return requestEstimate(api, input, signal);
+    async mutationFn({ source, signal }: { source: Source; signal: AbortSignal }) {
+      return requestEstimate(api, await createInput(source), signal);
     },
     // The options are those of the latest render, so `onReady` sees a slot changed while waiting.
-    onSuccess(estimate, { signal }) {
-      if (!signal.aborted) onReady(estimate);
+    onSuccess(estimate, { source, signal }) {
+      if (!signal.aborted) onReady(estimate, source);
     },
     onSettled(_estimate, _error, { signal }) {
       if (!signal.aborted) pendingController.current = null;
     },
-    gcTime: 0,
   });
 
   useEffect(() => () => pendingController.current?.abort(), []);

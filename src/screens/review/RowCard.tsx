@@ -83,6 +83,7 @@ export function RowCard(props: RowCardProps): ReactElement {
   const alternatives = row.candidates
     .filter(({ id }) => id !== row.food?.id)
     .slice(0, MAX_ALTERNATIVE_COUNT);
+  const canToggle = !isPhotoMatch && alternatives.length > 0;
 
   function selectAlternative(food: Food): void {
     playHaptic('selection');
@@ -121,12 +122,12 @@ export function RowCard(props: RowCardProps): ReactElement {
             onPress={onEdit}
           />
         )}
-        {!isUnknown && !isPhotoMatch && (
+        {!isUnknown && (
           <IconButton
             icon="swap-horizontal"
-            variant={isExpanded ? 'tinted' : 'plain'}
+            variant={canToggle && isExpanded ? 'tinted' : 'plain'}
             label={t('estimates.review.replace', { name })}
-            onPress={alternatives.length > 0 ? () => setIsExpanded(!isExpanded) : onSearch}
+            onPress={canToggle ? () => setIsExpanded(!isExpanded) : onSearch}
           />
         )}
         <IconButton
@@ -143,6 +144,8 @@ export function RowCard(props: RowCardProps): ReactElement {
           <FoodChips
             title={t(isUnknown ? 'estimates.review.resolve' : 'estimates.review.alternatives')}
             foods={alternatives}
+            // Leaves room for the sides, which are the likelier next step after a sure match.
+            isSingleLine={isPhotoMatch && row.confidence === 'high'}
             onSelect={selectAlternative}
           >
             <Chip icon="search" label={t('estimates.review.search')} onPress={onSearch} />
