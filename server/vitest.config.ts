@@ -12,7 +12,7 @@ export default defineConfig({
     },
   },
   test: {
-    include: ['{src,test}/**/*.test.ts'],
+    include: ['{src,scripts}/**/*.test.ts'],
     globalSetup: 'test/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -46,7 +46,7 @@ function createDesign(seed: string): LabelDesign {
 }
 
 const [outputDirectory, labelCount = '90'] = process.argv.slice(2);
-if (!outputDirectory) throw new Error('Usage: label:render -- OUTPUT_DIRECTORY [LABEL_COUNT]');
+if (!outputDirectory) throw new Error('Usage: render:labels -- OUTPUT_DIRECTORY [LABEL_COUNT]');
 await mkdir(outputDirectory, { recursive: true });
 const rows = ['file,kcal,protein,carbs,fat,basis,label_source'];
 for (let index = 0; index < Number(labelCount); index++) {

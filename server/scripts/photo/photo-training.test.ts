@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import * as tf from '@tensorflow/tfjs';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { crossValidate, isInTop } from '../scripts/photo/cross-validation.js';
-import { trainWeights } from '../scripts/photo/train-weights.js';
-import { FEATURE_COUNT } from '../src/estimates/photo/feature-extractor.js';
-import { readPhotoWeights, writePhotoWeights } from '../src/estimates/photo/photo-weights.js';
+import { crossValidate, isInTop } from './cross-validation.js';
+import { trainWeights } from './train-weights.js';
+import { FEATURE_COUNT } from '../../src/estimates/photo/feature-extractor.js';
+import { readPhotoWeights, writePhotoWeights } from '../../src/estimates/photo/photo-weights.js';
 
 const CLASS_NAMES = ['burek', 'cevapi', 'sarma'];
 
