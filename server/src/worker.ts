@@ -7,9 +7,4 @@ const logger = worker.get(Logger);
 worker.useLogger(logger);
 worker.flushLogs();
 worker.enableShutdownHooks();
-// pg-boss 10 does not await the statement that ends a job, so a database outage rejects it
-// unhandled. The job then expires and is retried; the worker must stay alive to do that.
-process.on('unhandledRejection', (error) =>
-  logger.error({ err: error }, 'Unhandled rejection', 'Worker'),
-);
 logger.log('Worker started', 'Worker');

@@ -5,7 +5,7 @@ import type { Product } from '../src/foods/product.js';
 let barcodeCount = 0;
 
 /** Returns a new valid barcode under 952, the GS1 prefix for examples. */
-export function createBarcode(): string {
+function createBarcode(): string {
   barcodeCount += 1;
   const digits = `952${String(barcodeCount).padStart(9, '0')}`;
   return `${digits}${calculateCheckDigit(digits)}`;

@@ -1,6 +1,6 @@
-import { HttpStatus, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { AccountRepository } from '../account/account.repository.js';
-import { ApiError, ValidationError } from '../http/api-error.js';
+import { InvalidCredentialsError, ValidationError } from '../http/api-error.js';
 import { RateLimitService } from '../rate-limit/rate-limit.service.js';
 import type { Credentials, Session } from './auth.schemas.js';
 import { hashPassword, verifyPassword } from './password-hash.js';
@@ -28,13 +28,7 @@ export class CredentialsService {
 
     const user = await this.accountRepository.findUserByEmail(email);
     const isPasswordValid = await verifyPassword(password, user?.passwordHash);
-    if (!user || !isPasswordValid) {
-      throw new ApiError(
-        HttpStatus.UNAUTHORIZED,
-        'invalid_credentials',
-        'The email or password is wrong.',
-      );
-    }
+    if (!user || !isPasswordValid) throw new InvalidCredentialsError();
 
     await this.rateLimitService.clearAttempts('loginPerAddress', addressKey);
     await this.rateLimitService.clearAttempts('loginPerEmail', email);

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { createEmail, createTestApp, TEST_PASSWORD } from '../../test/test-app.js';
+import { AccountRepository } from '../account/account.repository.js';
 import { users } from '../account/account.tables.js';
 
 const testApp = await createTestApp();
@@ -96,6 +97,23 @@ describe('POST /auth/login', () => {
     const response = await logIn(email, 'wrong');
 
     expect(response.body).toMatchObject({ statusCode: 401, code: 'invalid_credentials' });
+  });
+
+  it.each([
+    [
+      'a password reset',
+      (id: string) =>
+        testApp.database.update(users).set({ passwordHash: 'new hash' }).where(eq(users.id, id)),
+    ],
+    ['an account deletion', (id: string) => testApp.database.delete(users).where(eq(users.id, id))],
+  ])('refuses a password that was verified during %s', async (_title, changeUser) => {
+    const { id, email } = await testApp.signUpUser();
+    const accountRepository = testApp.app.get(AccountRepository);
+    const staleUser = await accountRepository.findUserByEmail(email);
+    vi.spyOn(accountRepository, 'findUserByEmail').mockResolvedValueOnce(staleUser);
+    await changeUser(id);
+
+    expect((await logIn(email)).body.code).toBe('invalid_credentials');
   });
 
   it('refuses an unknown email with the same error', async () => {

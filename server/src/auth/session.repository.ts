@@ -18,12 +18,23 @@ export class SessionRepository {
       .prepare('find_session');
   }
 
-  async createSession(claims: RefreshClaims, expiresAt: Date): Promise<void> {
-    await this.database.insert(sessions).values({
-      id: claims.sessionId,
-      userId: claims.userId,
-      currentTokenId: claims.tokenId,
-      expiresAt,
+  /**
+   * Returns false when the user is deleted or no longer has `passwordHash`. The lock keeps a login
+   * with the old password from creating a session that a concurrent reset does not revoke.
+   */
+  createSession(claims: RefreshClaims, passwordHash: string, expiresAt: Date): Promise<boolean> {
+    const { sessionId, userId, tokenId } = claims;
+    return this.database.transaction(async (transaction) => {
+      const [user] = await transaction
+        .select({ id: users.id })
+        .from(users)
+        .where(and(eq(users.id, userId), eq(users.passwordHash, passwordHash)))
+        .for('share');
+      if (!user) return false;
+      await transaction
+        .insert(sessions)
+        .values({ id: sessionId, userId, currentTokenId: tokenId, expiresAt });
+      return true;
     });
   }
 

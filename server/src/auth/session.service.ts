@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { HttpStatus, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { AccountRepository } from '../account/account.repository.js';
 import type { User } from '../account/account.tables.js';
-import { AccountDeletedError, ApiError } from '../http/api-error.js';
+import {
+  AccountDeletedError,
+  type ApiError,
+  InvalidCredentialsError,
+  UnauthorizedError,
+} from '../http/api-error.js';
 import type { Session } from './auth.schemas.js';
 import { SessionRepository } from './session.repository.js';
 import { type RefreshClaims, TokenService } from './token.service.js';
@@ -12,14 +17,6 @@ const SESSION_LIFETIME_MS = 365 * 24 * 60 * 60 * 1000;
 
 function calculateSessionExpiry(): Date {
   return new Date(Date.now() + SESSION_LIFETIME_MS);
-}
-
-function createUnauthorizedError(): ApiError {
-  return new ApiError(
-    HttpStatus.UNAUTHORIZED,
-    'unauthorized',
-    'The token is missing, invalid, expired or revoked.',
-  );
 }
 
 @Injectable()
@@ -37,13 +34,18 @@ export class SessionService {
       tokenId: randomUUID(),
       parentTokenId: null,
     };
-    await this.sessionRepository.createSession(claims, calculateSessionExpiry());
+    const isCreated = await this.sessionRepository.createSession(
+      claims,
+      user.passwordHash,
+      calculateSessionExpiry(),
+    );
+    if (!isCreated) throw new InvalidCredentialsError();
     return this.issueTokens(user, claims);
   }
 
   async refreshSession(refreshToken: string): Promise<Session> {
     const claims = this.tokenService.verifyRefreshToken(refreshToken);
-    if (!claims) throw createUnauthorizedError();
+    if (!claims) throw new UnauthorizedError();
     const user = await this.sessionRepository.advanceSession(claims, calculateSessionExpiry());
     if (!user) {
       // A superseded token means that two parties hold tokens of this session, so both lose it.
@@ -65,7 +67,7 @@ export class SessionService {
   /** Returns the user ID. The session lookup makes a revocation effective on the next request. */
   async authenticateUser(accessToken: string): Promise<string> {
     const claims = this.tokenService.verifyAccessToken(accessToken);
-    if (!claims) throw createUnauthorizedError();
+    if (!claims) throw new UnauthorizedError();
     if (await this.sessionRepository.hasSession(claims.sessionId)) return claims.userId;
     throw await this.createEndedSessionError(claims.userId);
   }
@@ -73,7 +75,7 @@ export class SessionService {
   private async createEndedSessionError(userId: string): Promise<ApiError> {
     return (await this.accountRepository.isAccountDeleted(userId))
       ? new AccountDeletedError()
-      : createUnauthorizedError();
+      : new UnauthorizedError();
   }
 
   private issueTokens(user: User, claims: RefreshClaims): Session {

@@ -11,6 +11,27 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/**
+ * Drizzle 0.45 never releases the connection when `begin` fails, so each PostgreSQL restart would
+ * shrink the pool. Acquiring the connection here guarantees its release. `client` lets a library
+ * that does not use Drizzle, such as pg-boss, join the transaction.
+ */
+export async function runTransaction<Result>(
+  pool: pg.Pool,
+  runStatements: (transaction: Transaction, client: pg.PoolClient) => Promise<Result>,
+  transactionConfig?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    return await drizzle(client).transaction(
+      (transaction) => runStatements(transaction, client),
+      transactionConfig,
+    );
+  } finally {
+    client.release();
+  }
+}
+
 export function createDatabase(
   config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>,
 ): Database {
@@ -27,18 +48,9 @@ export function createDatabase(
   pool.on('connect', (client) => client.on('error', () => logger.warn('Connection lost')));
 
   const database = drizzle(pool);
-  // Drizzle 0.45 never releases the connection when `begin` fails, so each PostgreSQL restart
-  // would shrink the pool. Acquiring the connection here guarantees its release.
-  database.transaction = async <Result>(
+  database.transaction = <Result>(
     runStatements: (transaction: Transaction) => Promise<Result>,
     transactionConfig?: PgTransactionConfig,
-  ): Promise<Result> => {
-    const client = await pool.connect();
-    try {
-      return await drizzle(client).transaction(runStatements, transactionConfig);
-    } finally {
-      client.release();
-    }
-  };
+  ): Promise<Result> => runTransaction(pool, runStatements, transactionConfig);
   return database;
 }

@@ -1,20 +1,21 @@
 import {
   type Amount,
-  BOUNDS,
   calculateNutrition,
   type CatalogFood,
   type Food,
   getUsualAmount,
   pickPer100,
 } from '@tanjir/food-core';
+import { truncateName } from '../schemas/storable-text.js';
 import type { EstimateItem, EstimateResult } from './estimates.schemas.js';
 import { countReadFields, LABEL_FIELDS, type LabelReading } from './label/label-reading.js';
-import type { PhotoClassification } from './photo/photo-classifier.js';
+import type { PhotoClassification } from './photo/score-interpretation.js';
 import type { TextItem } from './text/text-estimator.js';
 
 const LABEL_AMOUNT: Amount = { grams: 100, portion: null };
 /** One number alone is more often stray text than a nutrition table. */
 const MIN_LABEL_FIELD_COUNT = 2;
+export const TIMEOUT_RESULT: EstimateResult = { status: 'failed', error: 'timeout' };
 const NO_FOOD_RESULT: EstimateResult = { status: 'failed', error: 'no_food' };
 
 /** Leaves out the search fields and the recipe of a catalog food. */
@@ -65,11 +66,6 @@ function createMatchedItem(food: Food, amount: Amount): EstimateItem {
     matchedFoodId: food.id,
     food: pickFood(food),
   };
-}
-
-/** Cuts at a code point boundary, because jsonb rejects an unpaired surrogate. */
-function truncateName(text: string): string {
-  return text.slice(0, BOUNDS.nameLength.max).replace(/\p{Surrogate}$/u, '');
 }
 
 export function createTextResult(textItems: TextItem[]): EstimateResult {

@@ -2,6 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { CONFIG, type Config } from '../config/config.js';
 import { DATABASE, type Database } from '../database/database.js';
+import { TIMEOUT_RESULT } from './estimate-results.js';
 import type { EstimateKind, EstimateResult, UpdateEstimateRequest } from './estimates.schemas.js';
 import { estimateImages, type EstimateRow, estimates } from './estimates.tables.js';
 
@@ -68,7 +69,7 @@ export class EstimatesRepository {
   }
 
   async failEstimatesPastDeadline(): Promise<void> {
-    await this.finishEstimates(this.isPastDeadline(), { status: 'failed', error: 'timeout' });
+    await this.finishEstimates(this.isPastDeadline(), TIMEOUT_RESULT);
   }
 
   async deleteOldEstimates(): Promise<void> {

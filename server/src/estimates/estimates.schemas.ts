@@ -3,8 +3,8 @@ import { foodSchema, portionSchema } from '../schemas/food.schemas.js';
 import { createTextSchema, idSchema, timestampSchema } from '../schemas/primitive.schemas.js';
 import { LABEL_BASES, LABEL_FIELDS } from './label/label-reading.js';
 
-export const ESTIMATE_KINDS = ['photo', 'text', 'label'] as const;
-export const ESTIMATE_STATUSES = ['pending', 'ready', 'failed', 'saved', 'discarded'] as const;
+const ESTIMATE_KINDS = ['photo', 'text', 'label'] as const;
+const ESTIMATE_STATUSES = ['pending', 'ready', 'failed', 'saved', 'discarded'] as const;
 const ESTIMATE_ERRORS = ['no_food', 'unreadable_label', 'timeout', 'processing_failed'] as const;
 const MAX_CONFIGURABLE_TEXT_LENGTH = 10_000;
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { NotFoundError } from '../http/api-error.js';
 import { RateLimitService } from '../rate-limit/rate-limit.service.js';
+import { TIMEOUT_RESULT } from './estimate-results.js';
 import { InvalidTransitionError } from './estimates.errors.js';
 import { EstimatesRepository } from './estimates.repository.js';
 import type { Estimate, UpdateEstimateRequest } from './estimates.schemas.js';
@@ -35,7 +36,7 @@ export class EstimatesService {
     if (!row) throw new NotFoundError('The user has no estimate with this ID.');
     // Ends the wait, and deletes the image, even while no worker is running.
     if (row.status === 'pending' && row.isPastDeadline) {
-      await this.estimatesRepository.finishEstimate(id, { status: 'failed', error: 'timeout' });
+      await this.estimatesRepository.finishEstimate(id, TIMEOUT_RESULT);
       return this.getEstimate(userId, id);
     }
     const { kind, status, inputText, items, error } = row;

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
@@ -11,6 +10,8 @@ import {
   postText,
 } from '../../test/estimate-requests.js';
 import { createMutation } from '../../test/factories.js';
+import { failInserts } from '../../test/fail-inserts.js';
+import { uploadMutations } from '../../test/sync-requests.js';
 import { createTestApp, type TestApp, type TestUser } from '../../test/test-app.js';
 import { estimateSchema } from './estimates.schemas.js';
 import { estimates } from './estimates.tables.js';
@@ -63,7 +64,7 @@ describe('text estimate', () => {
 
   it("scales the values of the user's custom food to the amount", async () => {
     const food = createMutation('food');
-    await user.client.post('/sync').send({ deviceId: 'a', cursor: 0, mutations: [food] });
+    await uploadMutations(user, [food]);
     const { items } = await estimateText('50 g bakine pite');
     expect(items).toMatchObject([{ matchedFoodId: food.id, grams: 50, kcal: 125, fatG: 9 }]);
   });
@@ -78,6 +79,12 @@ describe('text estimate', () => {
   it('shortens the name of an unknown food to the longest valid name', async () => {
     const { items } = await estimateText('zxqwvy'.repeat(30));
     expect(items[0]?.name).toHaveLength(80);
+  });
+
+  it('counts a CRLF line break as one character', async () => {
+    const { inputText } = await estimateText(Array(40).fill('jaje').join('\r\n'));
+
+    expect(inputText).toHaveLength(199);
   });
 
   it('fails when the text names no food', async () => {
@@ -164,13 +171,11 @@ describe('queue', () => {
   });
 
   it('stores no estimate when the job cannot be stored', async () => {
-    const { database } = testApp;
-    await database.execute(
-      sql`alter table pgboss.job add constraint no_job check (false) not valid`,
-    );
+    await failInserts(testApp.database, 'pgboss.job');
+
     await postImage(user, 'photo', image).expect(500);
-    await database.execute(sql`alter table pgboss.job drop constraint no_job`);
-    expect(await database.$count(estimates)).toBe(0);
+
+    expect(await testApp.database.$count(estimates)).toBe(0);
   });
 
   it('fails an estimate past its deadline and deletes its image', async () => {

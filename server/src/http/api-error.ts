@@ -50,6 +50,22 @@ export class RateLimitError extends ApiError {
   }
 }
 
+export class InvalidCredentialsError extends ApiError {
+  constructor() {
+    super(HttpStatus.UNAUTHORIZED, 'invalid_credentials', 'The email or password is wrong.');
+  }
+}
+
+export class UnauthorizedError extends ApiError {
+  constructor() {
+    super(
+      HttpStatus.UNAUTHORIZED,
+      'unauthorized',
+      'The token is missing, invalid, expired or revoked.',
+    );
+  }
+}
+
 export class AccountDeletedError extends ApiError {
   constructor() {
     super(HttpStatus.UNAUTHORIZED, 'account_deleted', 'The account is deleted.');

@@ -28,6 +28,12 @@ describe('error format', () => {
     expect((await testApp.client.get('/unknown')).body).toEqual(createErrorBody(404, 'not_found'));
   });
 
+  it('describes a path that cannot be decoded', async () => {
+    expect((await user.client.get('/foods/barcode/%E0%A4%A')).body).toEqual(
+      createErrorBody(400, 'bad_request'),
+    );
+  });
+
   it('describes malformed JSON', async () => {
     const response = await testApp.client.post('/auth/login').type('json').send('{"email":');
 

@@ -1,13 +1,22 @@
 import { BOUNDS, type Range } from '@tanjir/food-core';
 import { z } from 'zod';
+import { removeUnpairedSurrogates } from './storable-text.js';
 
-/** PostgreSQL cannot store NUL in text or jsonb, nor an unpaired surrogate in jsonb. */
-function isStorableText(text: string): boolean {
-  return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
+/** Multipart encoders send each line break as CRLF, which must count as one character. */
+function normalizeLineBreaks(text: string): string {
+  return text.replaceAll('\r\n', '\n');
 }
 
+/** Refuses NUL, which PostgreSQL cannot store in text or jsonb. */
 export function createTextSchema(length: Range): z.ZodString {
-  return z.string().trim().min(length.min).max(length.max).refine(isStorableText);
+  return z
+    .string()
+    .overwrite(removeUnpairedSurrogates)
+    .overwrite(normalizeLineBreaks)
+    .trim()
+    .min(length.min)
+    .max(length.max)
+    .refine((text) => !text.includes('\0'));
 }
 
 export function createNumberSchema(range: Range): z.ZodNumber {

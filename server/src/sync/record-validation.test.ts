@@ -5,11 +5,14 @@ import { createEdit, createMutation, RECORD_DATA } from '../../test/factories.js
 import { postSync, uploadMutations } from '../../test/sync-requests.js';
 import { createTestApp } from '../../test/test-app.js';
 import { CATALOG_DIRECTORY } from '../config/catalog-directory.js';
+import { customFoodSchema } from '../schemas/food.schemas.js';
 import { logEntrySchema } from './record.schemas.js';
 import { MAX_MUTATION_COUNT } from './sync.schemas.js';
 
 const QUICK_ITEM = { foodId: null, grams: null, portion: null, per100: null };
 
+const { foods, products } = readCatalog(CATALOG_DIRECTORY);
+const catalogFoods = [...foods, ...products];
 const testApp = await createTestApp();
 const user = await testApp.signUpUser();
 afterAll(() => testApp.close());
@@ -35,7 +38,7 @@ describe('an invalid record is rejected without blocking the next one', () => {
     ['logEntry', { name: '   ' }, 'name', 'too_small'],
     ['logEntry', { name: 'a'.repeat(81) }, 'name', 'too_big'],
     ['logEntry', { name: 'sarma\0' }, 'name', 'invalid'],
-    ['logEntry', { nameLocal: 'sarma\ud83c' }, 'nameLocal', 'invalid'],
+
     ['logEntry', { date: '2026-02-29' }, 'date', 'invalid'],
     ['logEntry', { date: '2026-13-01' }, 'date', 'invalid'],
     ['logEntry', { slot: 'brunch' }, 'slot', 'invalid'],
@@ -110,10 +113,22 @@ describe('a valid record is stored', () => {
     expect(changes.at(-1)?.updatedAt).toBe('9999-12-31T23:59:59.999Z');
   });
 
-  it('for the usual amount of every catalog food', () => {
-    const { foods, products } = readCatalog(CATALOG_DIRECTORY);
+  it('without the half of an emoji that a length limit left in its name', async () => {
+    const { changes } = await uploadMutations(user, [
+      createMutation('savedMeal', { name: 'Sarma 🥬'.slice(0, -1) }),
+    ]);
 
-    const rejectedFoods = [...foods, ...products].filter((food) => {
+    expect(changes.at(-1)?.data).toMatchObject({ name: 'Sarma' });
+  });
+
+  it('as a custom copy of every catalog food', () => {
+    const rejectedFoods = catalogFoods.filter((food) => !customFoodSchema.safeParse(food).success);
+
+    expect(rejectedFoods.map((food) => food.slug)).toEqual([]);
+  });
+
+  it('for the usual amount of every catalog food', () => {
+    const rejectedFoods = catalogFoods.filter((food) => {
       const { grams, portion } = getUsualAmount(food);
       const entry = {
         ...RECORD_DATA.logEntry,

@@ -1,10 +1,14 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, not, sql } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import type PgBoss from 'pg-boss';
 import { CONFIG, type Config } from '../../config/config.js';
-import { DATABASE, type Database, type Transaction } from '../../database/database.js';
+import {
+  DATABASE,
+  type Database,
+  runTransaction,
+  type Transaction,
+} from '../../database/database.js';
 import { QueueFullError, TooManyPendingEstimatesError } from '../estimates.errors.js';
 import { isOlderThan } from '../estimates.repository.js';
 import type { ImageKind } from '../estimates.schemas.js';
@@ -35,22 +39,14 @@ export class JobProducerRepository {
   async enqueueEstimate({ image, ...estimate }: ImageEstimate): Promise<void> {
     // Started on first use, so that the API starts while PostgreSQL is unreachable.
     const jobQueue = (this.jobQueue ??= await createJobQueue(this.database.$client).start());
-    // pg-boss joins a transaction through the raw connection, which Drizzle does not expose.
-    const client = await this.database.$client.connect();
-    try {
-      await drizzle(client).transaction(async (transaction) => {
-        await transaction.insert(estimates).values({ ...estimate, status: 'pending' });
-        await transaction
-          .insert(estimateImages)
-          .values({ estimateId: estimate.id, content: image });
-        await this.checkQueueLimits(transaction, estimate.userId);
-        const jobData: EstimateJobData = { estimateId: estimate.id };
-        await jobQueue.send(QUEUE_NAME, jobData, this.createJobOptions(client));
-        await transaction.execute(sql`select pg_notify(${QUEUE_NAME}, '')`);
-      });
-    } finally {
-      client.release();
-    }
+    await runTransaction(this.database.$client, async (transaction, client) => {
+      await transaction.insert(estimates).values({ ...estimate, status: 'pending' });
+      await transaction.insert(estimateImages).values({ estimateId: estimate.id, content: image });
+      await this.checkQueueLimits(transaction, estimate.userId);
+      const jobData: EstimateJobData = { estimateId: estimate.id };
+      await jobQueue.send(QUEUE_NAME, jobData, this.createJobOptions(client));
+      await transaction.execute(sql`select pg_notify(${QUEUE_NAME}, '')`);
+    });
   }
 
   private createJobOptions(client: pg.ClientBase): PgBoss.SendOptions {

@@ -1,11 +1,10 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { CONFIG, type Config } from '../../config/config.js';
+import { TIMEOUT_RESULT } from '../estimate-results.js';
 import { EstimatesRepository } from '../estimates.repository.js';
 import type { EstimateKind, EstimateResult } from '../estimates.schemas.js';
 import { ImageAnalysisService } from './image-analysis.service.js';
-
-const TIMEOUT_RESULT: EstimateResult = { status: 'failed', error: 'timeout' };
 
 @Injectable()
 export class JobRunnerService {

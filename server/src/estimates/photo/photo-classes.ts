@@ -2,7 +2,7 @@ export const NON_FOOD_CLASS = 'non_food';
 /** Food outside the known classes. It has no catalog food and only lowers the confidence. */
 export const OTHER_FOOD_CLASS = 'other_food';
 
-export type FoodCategory = 'balkanDish' | 'everydayDish' | 'produce';
+type FoodCategory = 'balkanDish' | 'everydayDish' | 'produce';
 
 export interface FoodClass {
   category: FoodCategory;

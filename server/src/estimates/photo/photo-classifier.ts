@@ -3,8 +3,6 @@ import { createFeatureExtractor } from './feature-extractor.js';
 import { MODEL_DIRECTORY, readPhotoWeights, scoreClasses } from './photo-weights.js';
 import { interpretScores, type PhotoClassification } from './score-interpretation.js';
 
-export type { PhotoClassification };
-
 const THUMBNAIL_SIDE = 64;
 /** Standard deviation per channel, on the 0 to 255 scale. */
 const MAX_BLANK_DEVIATION = 5;

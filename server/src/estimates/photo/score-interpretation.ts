@@ -8,7 +8,7 @@ const SOFTMAX_SCALE = 15;
 const HIGH_PROBABILITY = 0.7;
 const MEDIUM_PROBABILITY = 0.4;
 
-export interface PhotoCandidate {
+interface PhotoCandidate {
   foodSlug: string;
   sideFoodSlugs: string[];
   probability: number;

@@ -11,7 +11,7 @@ const REQUIRED_COLUMNS = [
   'carbohydrates_100g',
   'fat_100g',
 ] as const;
-export const ENERGY_COLUMNS = ['energy-kcal_100g', 'energy-kj_100g', 'energy_100g'] as const;
+const ENERGY_COLUMNS = ['energy-kcal_100g', 'energy-kj_100g', 'energy_100g'] as const;
 const OPTIONAL_COLUMNS = [
   'generic_name',
   'brands',

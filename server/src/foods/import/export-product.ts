@@ -1,5 +1,4 @@
 import {
-  BOUNDS,
   getInStoreItemCode,
   hasValidCheckDigit,
   isInRange,
@@ -7,6 +6,7 @@ import {
   normalizeText,
 } from '@tanjir/food-core';
 
+import { truncateName } from '../../schemas/storable-text.js';
 import type { Product } from '../product.js';
 import { getCategoryIllustration } from './category-illustrations.js';
 import type { ExportRow } from './export-file.js';
@@ -60,14 +60,12 @@ function parseBarcode(cell: string): string | null {
 }
 
 function cleanName(cell: string): string {
-  return cell
+  const name = cell
     .replace(/&#?\w+;/g, (entity) => HTML_ENTITIES[entity] ?? entity)
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .normalize('NFC')
-    .trim()
-    .slice(0, BOUNDS.nameLength.max)
-    .replace(/\p{Surrogate}/gu, '')
-    .trimEnd();
+    .trim();
+  return truncateName(name);
 }
 
 /** `cell` is a Unix time in seconds. A future time would block every later update of the row. */

@@ -1,6 +1,6 @@
 import type { LabelBasis } from '../label-reading.js';
 
-export type Unit = 'g' | 'ml' | 'kcal' | 'kJ' | 'percent' | 'micro' | 'none';
+type Unit = 'g' | 'ml' | 'kcal' | 'kJ' | 'percent' | 'micro' | 'none';
 
 export interface QuantityMatch {
   /** Digits with a decimal point, as recognized: "12.5", "039". */
