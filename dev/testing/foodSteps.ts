@@ -30,6 +30,18 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(buttons[buttons.length - 1]);
 }
 
+export async function selectTab(name: string) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function selectOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
 export async function fillFields(textByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textByLabel)) {
     fireEvent.changeText(await screen.findByLabelText(label), text);

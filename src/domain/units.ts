@@ -23,7 +23,14 @@ export function convertFromMetric(metricValue: number, unit: MeasurementUnit): n
   return roundTo(metricValue / unit.metricSize, 1);
 }
 
-export function convertToMetric(value: number, unit: MeasurementUnit): number {
+/** Keeps `storedValue` when `value` is only its rounded display, as in an unedited field. */
+export function convertToMetric(
+  value: number,
+  unit: MeasurementUnit,
+  storedValue?: number,
+): number {
+  if (storedValue !== undefined && convertFromMetric(storedValue, unit) === value)
+    return storedValue;
   return roundTo(value * unit.metricSize, 2);
 }
 

@@ -5,6 +5,7 @@ import {
   type QueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Repositories } from '@/database/repositories';
 import { showToast } from '@/store/toastStore';
@@ -29,8 +30,10 @@ export function useLocalQuery<Data>(
   { keepsPreviousData = false, isSnapshot = false }: LocalQueryOptions = {},
 ): Data | undefined {
   const { repositories } = useAccount();
+  // A shared key would give this component the older snapshot of one that is still mounted.
+  const snapshotId = useId();
   return useQuery<Data>({
-    queryKey: [isSnapshot ? 'snapshot' : LIVE_QUERY_PREFIX, ...key],
+    queryKey: [isSnapshot ? snapshotId : LIVE_QUERY_PREFIX, ...key],
     queryFn: () => load(repositories),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     staleTime: Infinity,

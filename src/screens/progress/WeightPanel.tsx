@@ -50,7 +50,7 @@ export function WeightPanel({ weight, onClose }: WeightPanelProps): ReactElement
   function submit(): void {
     const result = schema.safeParse(text);
     setError(result.error?.issues[0]?.message);
-    if (result.success) saveWeight.mutate(convertToMetric(result.data, unit));
+    if (result.success) saveWeight.mutate(convertToMetric(result.data, unit, weight?.kg));
   }
 
   return (

@@ -59,8 +59,8 @@ export function useBodyForm({ profile, weightKg }: Partial<Body>, currentYear: n
       goal: z.enum(GOALS),
     })
     .transform(({ height, weight, ...rest }) => ({
-      profile: { ...rest, heightCm: convertToMetric(height, heightUnit) },
-      weightKg: convertToMetric(weight, weightUnit),
+      profile: { ...rest, heightCm: convertToMetric(height, heightUnit, profile?.heightCm) },
+      weightKg: convertToMetric(weight, weightUnit, weightKg),
     }));
 
   const formatMeasurement = (value: number | undefined, unit: MeasurementUnit): string =>
