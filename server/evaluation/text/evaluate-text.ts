@@ -35,6 +35,7 @@ const sampleSets: Record<string, Sample[]> = {
   'diary, tuning': readDiarySamples('tuning'),
   'diary, held-out': readDiarySamples('held-out'),
   'diary, fresh': readDiarySamples('fresh'),
+  'diary, regional': readDiarySamples('regional'),
 };
 if (positionals[0] !== undefined) {
   const lines = readLineSamples(join(positionals[0], 'lines.csv'));

@@ -32,8 +32,8 @@ function declineAdjectives(bases: string): string {
 }
 
 export const NUMBER_WORDS = createLookup<number>([
-  ['jedan jedna jedno jednu jednog jedne jednom one a an', 1],
-  ['dva dve dvije two par couple', 2],
+  ['jedan jedna jedno jednu jednog jedne jednom eden edna edno one a an', 1],
+  ['dva dve dvije dupla duplu two par couple', 2],
   ['tri three', 3],
   ['četiri četri four', 4],
   ['pet five', 5],
@@ -47,6 +47,10 @@ export const NUMBER_WORDS = createLookup<number>([
   ['trinaest', 13],
   ['četrnaest', 14],
   ['petnaest petnaestak fifteen', 15],
+  ['šesnaest sixteen', 16],
+  ['sedamnaest seventeen', 17],
+  ['osamnaest eighteen', 18],
+  ['devetnaest nineteen', 19],
   ['dvadeset dvadesetak twenty', 20],
   ['trideset tridesetak thirty', 30],
   ['četrdeset forty', 40],
@@ -60,6 +64,10 @@ export const NUMBER_WORDS = createLookup<number>([
   ['trista tristo', 300],
   ['četiristo', 400],
   ['petsto', 500],
+  ['šeststo šesto', 600],
+  ['sedamsto', 700],
+  ['osamsto', 800],
+  ['devetsto', 900],
 ]);
 
 /** Fraction words, and the characters that phone keyboards offer for them. */
@@ -82,28 +90,39 @@ export const UNIT_WORDS = createLookup<UnitMeaning>([
   ['ml mililitar mililitra mililitara milliliters', { unit: 'milliliter' }],
   ['cl', { unit: 'milliliter', factor: 10 }],
   ['dl dc dcl deci deca decilitar decilitra decilitara', { unit: 'milliliter', factor: 100 }],
+  [declineMasculine('gutljaj'), { unit: 'milliliter', factor: 20 }],
   [declineFeminine('dvodecka'), { unit: 'milliliter', factor: 200 }],
   [
     'l lit litar litra litre litru litara liter liters litres',
     { unit: 'milliliter', factor: 1000 },
   ],
   [`${declineFeminine('porcija')} serving servings portion portions`, { unit: 'serving' }],
-  [`kom ${declineMasculine('komad komadić')} piece pieces pc pcs`, { unit: 'piece' }],
+  [
+    `kom ${declineMasculine('komad komadić trouglić trokutić')} piece pieces pc pcs`,
+    { unit: 'piece' },
+  ],
   ['zrno zrna', { unit: 'piece', label: 'zrno' }],
   [`${declineFeminine('vekna štruca')} loaf loaves`, { unit: 'piece', label: 'vekna' }],
   [declineFeminine('štangla štanglica'), { unit: 'piece', label: 'stangla' }],
   [declineMasculine('klip'), { unit: 'piece', label: 'klip' }],
-  ['parče parčeta parčadi parčića parčiće parčetom slice slices', { unit: 'slice' }],
+  [
+    'parče parčeta parčadi parčića parčiće parčetom parčence parčenceta parčinja slice slices',
+    { unit: 'slice' },
+  ],
   [`${declineFeminine('kriška šnita')} krišaka`, { unit: 'slice', label: 'kriska' }],
+  [declineFeminine('feta fetica'), { unit: 'slice', label: 'kriska' }],
   [`režanj režnja režnjeva ${declineFeminine('ploška')}`, { unit: 'slice' }],
   [declineMasculine('listić'), { unit: 'slice', label: 'listic' }],
   [declineMasculine('kolut kolutić'), { unit: 'slice', label: 'kolut' }],
   ['red reda redova rebro', { unit: 'slice', label: 'red' }],
   [
-    `${declineFeminine('kašika žlica lažica')} tbsp tablespoon tablespoons spoon spoons spoonful`,
+    `${declineFeminine('kašika žlica lažica')} tbsp kš tablespoon tablespoons spoon spoons spoonful`,
     { unit: 'tablespoon' },
   ],
-  [`${declineFeminine('kašičica kaščica žličica')} tsp teaspoon teaspoons`, { unit: 'teaspoon' }],
+  [
+    `${declineFeminine('kašičica kaščica žličica')} lažiče kk tsp teaspoon teaspoons`,
+    { unit: 'teaspoon' },
+  ],
   [`${declineFeminine('kutlača kutljača šeflja')} ladle ladles`, { unit: 'ladle' }],
   [`${declineMasculine('tanjir tanjur pijat')} plate plates`, { unit: 'plate' }],
   [`${declineFeminine('činija činijica zdela zdjelica')} bowl bowls`, { unit: 'bowl' }],
@@ -117,7 +136,7 @@ export const UNIT_WORDS = createLookup<UnitMeaning>([
   [`${declineFeminine('limenka konzerva')} can cans tin tins`, { unit: 'can' }],
   [`${declineFeminine('tegla teglica staklenka')} jar jars`, { unit: 'jar' }],
   [
-    `pakovanje pakovanja pakiranje pakiranja ${declineMasculine('paket')} ${declineFeminine('kutija kesa')} pack packs packet bag bags`,
+    `pakovanje pakovanja pakiranje pakiranja ${declineMasculine('paket tetrapak')} ${declineFeminine('kutija kutijica kantica kesa')} pack packs packet bag bags`,
     { unit: 'pack', label: 'pakovanje' },
   ],
   [
@@ -127,18 +146,21 @@ export const UNIT_WORDS = createLookup<UnitMeaning>([
   [declineFeminine('tabla'), { unit: 'pack', label: 'tabla' }],
   [`${declineFeminine('šaka šačica')} handful handfuls`, { unit: 'handful' }],
   [`${declineFeminine('merica mjerica kugla kuglica')} skup skupa scoop scoops`, { unit: 'scoop' }],
-  [`${declineFeminine('kocka kockica')} cube cubes square squares`, { unit: 'cube' }],
+  [
+    `${declineFeminine('kocka kockica')} ${declineMasculine('zalogaj')} cube cubes square squares`,
+    { unit: 'cube' },
+  ],
   ['čen čena čenova češanj češnja češnjeva clove cloves', { unit: 'clove' }],
   [`${declineFeminine('glavica')} head heads`, { unit: 'head' }],
   ['list lista listova leaf leaves', { unit: 'leaf' }],
   [`${declineFeminine('veza vezica')} grozd bunch`, { unit: 'bunch' }],
   [`${declineMasculine('struk')} ${declineFeminine('stabljika')} stalk stalks`, { unit: 'stalk' }],
-  ['prstohvat prstohvata pinch', { unit: 'pinch' }],
+  [`prstohvat prstohvata ${declineFeminine('grančica')} pinch`, { unit: 'pinch' }],
 ]);
 
 /** Unit words that also begin food names (rebro, ledene kocke) or are too short. */
 export const UNITS_NEEDING_QUANTITY = createWordSet(
-  'g gr l dc cl deca deci deka lit rebro skup skupa kom pc can tin zrna štanglica listići gram kuglice kocke kockice',
+  'g gr l dc cl deca deka lit rebro skup skupa kom pc can tin zrna štanglica listići gram kuglice kocke kockice feta fete feti fetu fetom',
 );
 
 export const SIZE_WORDS = createLookup<AmountSize>([
@@ -158,6 +180,9 @@ export const UNIT_ADJECTIVES = createWordSet(
 export const APPROXIMATION_WORDS = createWordSet(
   'oko cca otprilike približno nekih ukupno po about around approx roughly',
 );
+
+/** Suffixes that make a written number approximate: 200-ak, 100tinjak. */
+export const NUMBER_SUFFIXES = createWordSet('ak tak njak tinjak');
 
 export const RANGE_WORDS: ReadonlySet<string> = new Set(['-', '–', '—', 'do', 'to', 'ili', 'or']);
 

@@ -1,9 +1,11 @@
 import { calculateEditDistances } from '../text/editDistance.ts';
 import type { Token } from '../text/tokenize.ts';
+import { isFunctionWord } from '../text/wordClasses.ts';
 import {
   type AmountSize,
   APPROXIMATION_WORDS,
   FRACTIONS,
+  NUMBER_SUFFIXES,
   NUMBER_WORDS,
   NUMBERED_NAME_WORDS,
   RANGE_WORDS,
@@ -40,6 +42,8 @@ interface Reading<Value> {
 
 const MULTIPLICATION_SIGNS: ReadonlySet<string> = new Set(['x', '×', '*', 'puta']);
 const HALF_SUFFIX_PATTERN = /^(?:i po|i pol|ipo|ipol|and a half)(?= |$)/;
+const HALVED_UNIT_PATTERN =
+  /^(?:kil[ae]|kilograma|litr[ae]|case|solje|kasike|kasicice|tanjira|porcije|vekne)$/;
 /** Serbian writes one thousand as 1.000. */
 const THOUSANDS_PATTERN = /^[1-9]\.\d00$/;
 const MAX_UNIT_ADJECTIVE_COUNT = 2;
@@ -51,9 +55,15 @@ function getText(tokens: readonly Token[], index: number): string {
   return tokens[index]?.text ?? '';
 }
 
+/** "Po kile" is half a kilogram, but "po kilo" and "po 100 g" give the amount of each food. */
+function isColloquialHalf(tokens: readonly Token[], index: number): boolean {
+  return getText(tokens, index) === 'po' && HALVED_UNIT_PATTERN.test(getText(tokens, index + 1));
+}
+
 function readFraction(tokens: readonly Token[], index: number): Reading<number> | null {
   const value = FRACTIONS.get(getText(tokens, index));
   if (value !== undefined) return { value, endIndex: index + 1 };
+  if (isColloquialHalf(tokens, index)) return { value: 0.5, endIndex: index + 1 };
   const [numerator, slash, denominator] = tokens.slice(index, index + 3);
   if (numerator?.kind !== 'number' || slash?.text !== '/' || denominator?.kind !== 'number') {
     return null;
@@ -71,7 +81,11 @@ function readHalfSuffix(tokens: readonly Token[], index: number): Reading<number
 /** Reads "2", "dva", "sto pedeset" or "a couple". */
 function readWholeNumber(tokens: readonly Token[], index: number): Reading<number> | null {
   const token = tokens[index];
-  if (token?.kind === 'number') return { value: Number(token.text), endIndex: index + 1 };
+  if (token?.kind === 'number') {
+    const suffixIndex = index + (getText(tokens, index + 1) === '-' ? 2 : 1);
+    const hasSuffix = NUMBER_SUFFIXES.has(getText(tokens, suffixIndex));
+    return { value: Number(token.text), endIndex: (hasSuffix ? suffixIndex : index) + 1 };
+  }
   let value = NUMBER_WORDS.get(getText(tokens, index));
   if (value === undefined) return null;
   let endIndex = index + 1;
@@ -130,6 +144,18 @@ export function isUnitWord(word: string): boolean {
   return UNIT_WORDS.has(word);
 }
 
+/** "Red" is a row only of chocolate, and "feta" is a slice only before another food. */
+function isUnitHomonym(word: string, nextTokens: readonly Token[]): boolean {
+  if (word === 'red') return !nextTokens.some(({ text }) => /^(?:cok|milk)/.test(text));
+  if (!/^fet[aeiu]$/.test(word)) return false;
+  const [nextToken] = nextTokens;
+  return (
+    nextToken?.kind !== 'word' ||
+    isFunctionWord(nextToken.text) ||
+    /^(?:sir|cheese$)/.test(nextToken.text)
+  );
+}
+
 type SizedUnit = UnitMeaning & { size: AmountSize | null };
 
 /** Reads a unit with the adjectives before it: "velike pune kašike". */
@@ -141,9 +167,7 @@ function readUnit(tokens: readonly Token[], index: number): Reading<SizedUnit> |
     const meaning = findUnitMeaning(word);
     if (meaning !== undefined) {
       const endIndex = index + offset + 1;
-      // "Red" is a row of chocolate, and otherwise the English colour.
-      const nextTokens = tokens.slice(endIndex, endIndex + 2);
-      if (word === 'red' && !nextTokens.some(({ text }) => /^(?:cok|milk)/.test(text))) return null;
+      if (isUnitHomonym(word, tokens.slice(endIndex, endIndex + 2))) return null;
       if (meaning.unit !== 'tablespoon') return { value: { ...meaning, size }, endIndex };
       const unit = isTeaspoon || size === 'small' ? 'teaspoon' : 'tablespoon';
       return { value: { unit, size: null }, endIndex };
@@ -215,7 +239,9 @@ export function readAmount(tokens: readonly Token[], index: number): AmountReadi
   // "Jaje na oko 2 komada" does not contain the approximation "oko".
   const isApproximation =
     firstWord === '~' ||
-    (APPROXIMATION_WORDS.has(firstWord) && getText(tokens, index - 1) !== 'na');
+    (APPROXIMATION_WORDS.has(firstWord) &&
+      getText(tokens, index - 1) !== 'na' &&
+      !isColloquialHalf(tokens, index));
   const reading = readMultipliedMeasure(tokens, index + Number(isApproximation));
   if (reading === null || !Number.isFinite(reading.amount.quantity)) return null;
   const hasOf = getText(tokens, reading.endIndex) === 'of';

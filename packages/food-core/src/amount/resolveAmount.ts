@@ -37,7 +37,7 @@ const SUBSTITUTE_UNITS: Partial<Record<PortionUnit, PortionUnit[]>> = {
   bottle: ['can'],
   can: ['bottle', 'pack', 'jar'],
   jar: ['can', 'pack'],
-  pack: ['can', 'jar', 'bottle', 'piece'],
+  pack: ['can', 'jar', 'bottle', 'piece', 'glass'],
   head: ['piece'],
   stalk: ['piece'],
   leaf: ['slice'],
@@ -167,6 +167,9 @@ function findExactPortion(
   if (labeledPortion) return labeledPortion;
   // "Komad hleba" and "komad torte" are slices.
   if (unit === 'piece' && label === null && usualPortion?.unit === 'slice') return usualPortion;
+  // A "čašica" of yogurt or sour cream is its tub, not a shot glass.
+  const isTub = unit === 'shot' && findPortion(food, 'tablespoon') && !findPortion(food, 'shot');
+  if (isTub) return findPortion(food, 'glass');
   const portion = findPortion(food, unit);
   const milliliters = LABEL_MILLILITERS.get(label) ?? UNIT_MILLILITERS[unit];
   const isOtherVessel = portion?.unit === unit && getPortionMilliliters(portion) !== milliliters;

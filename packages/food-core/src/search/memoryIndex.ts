@@ -34,23 +34,26 @@ function memoize<Value>(calculate: (key: string) => Value): (key: string) => Val
 }
 
 /**
- * Keys and postings are calculated on first use, one initial letter or term at a time, so a user
- * with many foods does not wait for all of them. A typo in the first letter is therefore not found.
+ * A lazy index calculates keys and postings on first use, one initial letter or term at a time, so a
+ * user with many foods does not wait for all of them. Only an eager one finds a first-letter typo.
  */
 export function createMemoryIndex(
   foods: readonly (Food | CatalogFood)[],
   stemmer: Stemmer,
+  loading: 'lazy' | 'eager' = 'lazy',
 ): MemoryIndex {
+  const getPartition = loading === 'lazy' ? getKeyInitial : (): string => '';
   const documentsByTerm = new Map<string, SearchDocument[]>();
   for (const document of foods.map(createSearchDocument)) {
     for (const term of getDocumentTerms(document)) appendValue(documentsByTerm, term, document);
   }
-  const termsByInitial = new Map<string, string[]>();
-  for (const term of documentsByTerm.keys()) appendValue(termsByInitial, getKeyInitial(term), term);
+  const termsByPartition = new Map<string, string[]>();
+  for (const term of documentsByTerm.keys())
+    appendValue(termsByPartition, getPartition(term), term);
 
-  const getDictionary = memoize((initial) => {
+  const getDictionary = memoize((partition) => {
     const entriesByKey = new Map<string, TermEntry[]>();
-    for (const term of termsByInitial.get(initial) ?? []) {
+    for (const term of termsByPartition.get(partition) ?? []) {
       for (const key of getTermKeys(term, stemmer)) appendValue(entriesByKey, key, { key, term });
     }
     return entriesByKey;
@@ -62,8 +65,14 @@ export function createMemoryIndex(
     })),
   );
 
+  if (loading === 'eager') {
+    getDictionary('');
+    for (const term of documentsByTerm.keys()) getPostings(term);
+  }
+
   function findPostings({ firstTerm, lastTerm }: TermProbe): Posting[] {
-    return (termsByInitial.get(getKeyInitial(firstTerm)) ?? [])
+    if (firstTerm === lastTerm) return getPostings(firstTerm);
+    return (termsByPartition.get(getPartition(firstTerm)) ?? [])
       .filter((term) => term >= firstTerm && term <= lastTerm)
       .flatMap(getPostings);
   }
@@ -93,7 +102,7 @@ export function createMemoryIndex(
   return {
     foodsById: new Map(foods.map((food) => [food.id, food])),
     findTermEntries: (keys) =>
-      keys.flatMap((key) => getDictionary(getKeyInitial(key)).get(key) ?? []),
+      keys.flatMap((key) => getDictionary(getPartition(key)).get(key) ?? []),
     findCandidates,
   };
 }

@@ -1,5 +1,6 @@
 import { calculateEditDistances } from '../text/editDistance.ts';
 import { simplifySpelling } from '../text/spelling.ts';
+import { isLikelyTypo, removeFinalVowel } from '../text/typos.ts';
 import { appendValue } from './multimap.ts';
 import type { TypedWord } from './queryWords.ts';
 import type { TermEntry } from './termKeys.ts';
@@ -15,6 +16,7 @@ export const MATCH_QUALITY = {
   oneTypo: 0.75,
   inflectedWithTypo: 0.71,
   derived: 0.7,
+  unlikelyTypo: 0.69,
   prefixWithTypo: 0.66,
   twoTypos: 0.62,
 } as const;
@@ -36,8 +38,7 @@ const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 const MIN_LENGTH_FOR_PREFIX_TYPO = 5;
 const MIN_DERIVATION_STEM_LENGTH = 5;
 const MAX_DERIVATION_SUFFIX_LENGTH = 4;
-/** People rarely mistype the first letter. */
-const FIRST_LETTER_PENALTY = 0.06;
+const UNLIKELY_TYPO_PENALTY = MATCH_QUALITY.oneTypo - MATCH_QUALITY.unlikelyTypo;
 
 function findTerms(dictionary: Dictionary, keys: readonly string[]): Set<string> {
   return new Set(keys.flatMap((key) => dictionary.get(key) ?? []));
@@ -58,13 +59,14 @@ function createQueryWord(typedWord: TypedWord, text: string): QueryWord {
 
 /** A different final vowel is a case ending, not a second typo: jogrta and jogurt. */
 function isTypoWithCaseEnding(spelling: string, termSpelling: string): boolean {
-  const removeEnding = (word: string): string => word.replace(/[aeiou]$/, '');
-  return calculateEditDistances(removeEnding(spelling), removeEnding(termSpelling)).toWord <= 1;
+  return (
+    calculateEditDistances(removeFinalVowel(spelling), removeFinalVowel(termSpelling)).toWord <= 1
+  );
 }
 
 function calculateSpellingQuality(word: TypedWord, spelling: string, termSpelling: string): number {
   const { toWord, toPrefix } = calculateEditDistances(spelling, termSpelling);
-  const penalty = spelling[0] === termSpelling[0] ? 0 : FIRST_LETTER_PENALTY;
+  const penalty = isLikelyTypo(spelling, termSpelling) ? 0 : UNLIKELY_TYPO_PENALTY;
   if (word.isPrefixAllowed && toPrefix === 0) return MATCH_QUALITY.shortestPrefix;
   if (toWord <= 1) return MATCH_QUALITY.oneTypo - penalty;
   if (word.text.length < MIN_LENGTH_FOR_PREFIX_TYPO) return 0;
@@ -113,6 +115,10 @@ function matchWord(typedWord: TypedWord, joinedTerms: Set<string>, dictionary: D
   addTerms(word, findTerms(dictionary, ownKeys), MATCH_QUALITY.inflected);
   addTerms(word, findTerms(dictionary, typedWord.synonymStems), MATCH_QUALITY.synonym);
   addTerms(word, joinedTerms, MATCH_QUALITY.joined);
+  // Vanilice and pečenica are foods of their own, so only an unknown word is a diminutive.
+  if (word.termQualities.size === 0 && !typedWord.isOptional) {
+    addTerms(word, findTerms(dictionary, typedWord.diminutiveBases), MATCH_QUALITY.synonym);
+  }
   const isDescriptiveWord = typedWord.isOptional && !typedWord.isNegated;
   const isKnownWord = word.termQualities.size > 0 || isDescriptiveWord;
   const isTerm = word.termQualities.has(word.text);

@@ -1,5 +1,6 @@
 import { getNormalizedWords, isNumberWord } from '../text/normalizeText.ts';
-import { getPossibleStems, type Stemmer } from '../text/stemming.ts';
+import { getDiminutiveBases, getPossibleStems, type Stemmer } from '../text/stemming.ts';
+import { removeFinalVowel } from '../text/typos.ts';
 import {
   CONJUNCTIONS,
   extendsNegation,
@@ -23,6 +24,7 @@ export interface TypedWord {
   isPrefixAllowed: boolean;
   stems: string[];
   synonymStems: string[];
+  diminutiveBases: string[];
   typoKeys: string[];
   /** Stems of this word joined with the next one: "pom frit". */
   joinedStems: string[];
@@ -47,6 +49,17 @@ function getSplits(word: string): [string, string][] {
     splits.push([word.slice(0, index), word.slice(index)]);
   }
   return splits;
+}
+
+/** The typo keys of a short word include its case ending, so "mlkea" also needs those of "mlkeo". */
+function getCaseVariants(word: string): string[] {
+  const base = removeFinalVowel(word);
+  return base === word ? [word] : [word, base, `${base}a`, `${base}o`];
+}
+
+/** Joined to "so" (salt), a word looks like its English plural: "biber so" and "bibers". */
+function canJoin(nextWord: string): boolean {
+  return !isFunctionWord(nextWord) && nextWord !== 'so';
 }
 
 function isOptionalWord(word: string, isUnfinished: boolean): boolean {
@@ -86,9 +99,10 @@ export function getTypedWords(foodText: string, options: QueryOptions): TypedWor
         : isPrefixAllowed,
       stems,
       synonymStems: getSynonymStems(stems, stemmer),
-      typoKeys: getTypoKeys(text),
+      diminutiveBases: getDiminutiveBases(text),
+      typoKeys: (isPrefixAllowed ? [text] : getCaseVariants(text)).flatMap(getTypoKeys),
       joinedStems:
-        nextWord === undefined || isFunctionWord(nextWord)
+        nextWord === undefined || !canJoin(nextWord)
           ? []
           : getPossibleStems(text + nextWord, stemmer),
       splits: getSplits(text),
@@ -106,6 +120,7 @@ export function getLookupKeys(typedWords: readonly TypedWord[]): string[] {
     word.text,
     ...word.stems,
     ...word.synonymStems,
+    ...word.diminutiveBases,
     ...word.typoKeys,
     ...word.joinedStems,
     ...word.splits.flat(),

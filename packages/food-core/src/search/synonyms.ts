@@ -12,19 +12,19 @@ const SYNONYM_GROUPS = `
   pomorandža naranča narandža; kajsija marelica; sočivo leća; leblebija slanutak naut;
   pečurke gljive šampinjoni; tikva bundeva buča; patlidžan patliđan melancana; susam sezam;
   testenina tjestenina pasta makarone; kafa kava kahva; puter maslac buter; sirće ocat; so sol;
-  sos umak preliv; džem pekmez marmelada; šnicla odrezak; ćufte ćofte polpete; sir sirenje;
+  sos umak preliv; džem pekmez marmelada; šnicla odrezak; ćufte ćofte ćoftinja polpete; sir sirenje;
   ovseni zobeni ovas zob; ćureći pureći ćuretina puretina; jagnjeći janjeći jagnjetina janjetina;
-  pileći piletina pile; svinjski svinjetina; juneći junetina; goveđi govedina;
-  teleći teletina; tuna tunjevina; riba riblji; povrće povrtni; voće voćni; kuvan baren obaren skuvan;
+  pileći piletina pile pileški; svinjski svinjetina svinski; juneći junetina; goveđi govedina;
+  teleći teletina teleški; tuna tunjevina; riba riblji; povrće povrtni; voće voćni; kuvan baren obaren skuvan;
   pečen ispečen zapečen rerna pećnica; pržen ispržen; pohovan pohan paniran; dinstan pirjan;
-  roštilj grilovan gril žar; dimljen prodimljen; suv sušen; mleven samleven faširan; punjen filovan;
+  roštilj grilovan gril žar; dimljen prodimljen; suv sušen; mleven samleven faširan; punjen filovan polnet;
   konzerva konzerviran; integralni celozrni; ražani raženi; heljda heljdin; kikiriki kikirikijev;
   nemastan nemasni obran light lajt; pica pizza; kola cola; koka coca; vanila vanilija; čia čija;
   kolač kolačić; jaje jajce; grudi prsa; file filet; ceđen isceđen; gaziran kisela; 2 dva; 3 tri; 4 četiri;
-   prokelj prokulica; špargla šparoga; ribizla ribiz; urme datulje hurme; 
-  sač peka; ljuspice pahuljice; semenke seme koštice;  lešnik lješnjak; džigerica jetra jetrica;
-  krofna krafna; viršla hrenovka;  kukuruz pčenka; 
-  paprika piperka; jabuka jabolko; orah orev; grožđe grozje; 
+  prokelj prokulica; špargla šparoga; ribizla ribiz; urme datulje hurme;
+  sač peka; ljuspice pahuljice; semenke seme koštice; lešnik lješnjak; džigerica jetra jetrica;
+  krofna krafna; viršla hrenovka; kukuruz pčenka; torta tortica; keks keksić; slanina slaninica;
+  paprika piperka; jabuka jabolko; orah orev; grožđe grozje;
   yogurt yoghurt; boiled cooked; roast roasted baked; donut doughnut
 `;
 

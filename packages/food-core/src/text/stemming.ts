@@ -9,6 +9,7 @@ const MIN_BASE_LENGTH = 3;
 const SAFE_STEM_PATTERN = /^.{3,}[^aeiou]$/;
 
 const CASE_ENDING_PATTERN = /^(.{4,})(?:ama|ima)$|^(.{3,}?)(?:og|eg|ih|om|oj|[aeiou])$/;
+const DIMINUTIVE_PATTERN = /^(.{3,}?)(?:ic(?:[aeiu]|om|em)?|c[ea])$/;
 
 /** Endings that are also the last letters of some base forms (badem, salama), with replacements. */
 const AMBIGUOUS_ENDINGS: readonly (readonly [RegExp, string])[] = [
@@ -55,10 +56,18 @@ export function getPossibleStems(word: string, stemmer: Stemmer): string[] {
     if (base.length >= MIN_BASE_LENGTH) stems.add(base);
   }
   // An English plural has no stem of its own: its singular lists it. Paprika is not paprikaš.
-  if (word.length >= MIN_BASE_LENGTH && !/(?:ka|[^t]o|[iu])$/.test(word)) {
+  if (word.length >= MIN_BASE_LENGTH && !/(?:ka|je|[^t]o|[iu])$/.test(word)) {
     stems.add(simplifySpelling(getEnglishPlural(word)));
   }
   return [...stems];
+}
+
+/** Returns the stems that the normalized `word` can be a diminutive of: supica, hlebić, pivce. */
+export function getDiminutiveBases(word: string): string[] {
+  const base = DIMINUTIVE_PATTERN.exec(simplifySpelling(word))?.[1];
+  if (base === undefined) return [];
+  // The suffix can be -čić (sirčić), and it changes a final k (jabučica).
+  return base.endsWith('c') ? [base, base.slice(0, -1), `${base.slice(0, -1)}k`] : [base];
 }
 
 /** Returns one stem for each normalized word of `text`. */

@@ -1,5 +1,6 @@
 import { stemmer } from '@orama/stemmers/serbian';
 import {
+  type CatalogFood,
   createQuery,
   createTermProbes,
   type Food,
@@ -24,13 +25,15 @@ export interface MatchResult {
   completeMatch: FoodMatch | null;
   /** The foods that lack at most modifiers, brands and adjectives, best first. */
   plausibleMatches: FoodMatch[];
+  /** The candidates that have every significant word in any name, best first. */
+  foodsWithEveryWord: Food[];
   /** Every candidate, best first, including those that are not safe to choose. */
   rankedFoods: Food[];
 }
 
 export type FoodMatcher = (tokens: readonly Token[]) => MatchResult;
 
-const CANDIDATE_LIMIT = 60;
+const CANDIDATE_LIMIT = 30;
 const NO_HISTORY: ReadonlyMap<string, number> = new Map();
 const MIN_QUALITY = MATCH_QUALITY.prefixWithTypo;
 const MIN_NAME_COVERAGE = 0.3;
@@ -39,7 +42,8 @@ const OMITTED_ADJECTIVE_PENALTY = 20;
 
 /** Without another word beside it, a short word is one edit away from too many foods. */
 function getMinTypoWordLength(quality: number, query: Query): number {
-  if (quality < MATCH_QUALITY.derived) return Infinity;
+  if (quality < MATCH_QUALITY.unlikelyTypo) return Infinity;
+  if (quality < MATCH_QUALITY.derived) return 7;
   if (query.length > 1) return 0;
   return quality === MATCH_QUALITY.oneTypo ? 5 : 6;
 }
@@ -55,6 +59,13 @@ function removeUnsafeTypos(query: Query): void {
 
 export function isPackagedProduct(food: Food): boolean {
   return food.source !== 'custom' && food.barcode !== null;
+}
+
+/** Returns the grams of `ingredient` per gram of `dish`, or null when its recipe does not list it. */
+export function findRecipeShare(dish: Food | CatalogFood, ingredient: Food): number | null {
+  const recipe = 'recipe' in dish ? dish.recipe : null;
+  const line = recipe?.ingredients.find(({ foodId }) => foodId === ingredient.id);
+  return recipe && line ? line.grams / recipe.cookedGrams : null;
 }
 
 export function isComplete(match: RankedFood): boolean {
@@ -121,6 +132,7 @@ function matchText(foodText: string, indexes: readonly MemoryIndex[]): MatchResu
   return {
     completeMatch: plausibleMatches.find(isComplete) ?? null,
     plausibleMatches,
+    foodsWithEveryWord: matches.filter(isComplete).map((match) => match.food),
     rankedFoods: matches.map((match) => match.food),
   };
 }

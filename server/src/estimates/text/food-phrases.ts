@@ -126,7 +126,12 @@ function matchLongestName(
   for (let partCount = Math.min(MAX_PART_COUNT, parts.length); partCount > 1; partCount--) {
     const words = trimConnectors(parts.slice(0, partCount).flat());
     const { completeMatch, plausibleMatches } = matchFood(words);
-    const candidates = completeMatch ? plausibleMatches.filter(isComplete) : plausibleMatches;
+    // "Pohovana piletina sa pirinčem" is two foods, not "Piletina sa pirinčem" without the breading.
+    const isFirstPartFood =
+      WITH_WORDS.has(parts[1]?.[0]?.text ?? '') &&
+      matchFood(trimConnectors(parts[0] ?? [])).completeMatch !== null;
+    const candidates =
+      completeMatch || isFirstPartFood ? plausibleMatches.filter(isComplete) : plausibleMatches;
     const match = candidates.find((candidate) => isOneFood(words, candidate, matchFood));
     if (match !== undefined)
       return { phrase: { words, match, isPartial: !isComplete(match) }, partCount };

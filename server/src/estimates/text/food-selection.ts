@@ -1,5 +1,6 @@
 import { type Food, getNormalizedWords, type PortionUnit } from '@tanjir/food-core';
 import {
+  findRecipeShare,
   type FoodMatch,
   type FoodMatcher,
   isPackagedProduct,
@@ -9,6 +10,7 @@ import type { FoodPhrase } from './food-phrases.js';
 import type { WrittenAmount } from './mentions.js';
 
 const MAX_DISH_SCORE_GAP = 30;
+const SPOON_UNITS: readonly PortionUnit[] = ['tablespoon', 'teaspoon'];
 
 function hasPortion(food: Food, units: readonly PortionUnit[]): boolean {
   return food.portions.some(({ unit }) => units.includes(unit));
@@ -33,6 +35,19 @@ function findCannedFood(match: FoodMatch, { rankedFoods }: MatchResult): Food | 
   );
 }
 
+/** "Griz" and "kakao" name both a dish and its dry ingredient, which is what people spoon or weigh. */
+function findDryIngredient(
+  match: FoodMatch,
+  { foodsWithEveryWord }: MatchResult,
+): Food | undefined {
+  if (hasPortion(match.food, SPOON_UNITS)) return undefined;
+  return foodsWithEveryWord.find(
+    (food) =>
+      findRecipeShare(match.food, food) !== null &&
+      SPOON_UNITS.some((unit) => food.portions[0]?.unit === unit),
+  );
+}
+
 /** Returns the food of `phrase`, refined by what its amount says about it. */
 export function selectFood(
   phrase: FoodPhrase,
@@ -51,6 +66,9 @@ export function selectFood(
       : match.food;
   }
   if (amount.unit === 'can') return findCannedFood(match, matchFood(words)) ?? match.food;
+  if (amount.unit === 'gram' || SPOON_UNITS.some((unit) => unit === amount.unit)) {
+    return findDryIngredient(match, matchFood(words)) ?? match.food;
+  }
   const isDishUnit = amount.unit === 'plate' || amount.unit === 'ladle';
   return (isDishUnit ? findDish(match, matchFood(words)) : undefined) ?? match.food;
 }

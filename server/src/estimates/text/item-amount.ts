@@ -9,7 +9,7 @@ import {
   type ParsedAmount,
   type Token,
 } from '@tanjir/food-core';
-import type { FoodMatcher } from './food-matcher.js';
+import { findRecipeShare, type FoodMatcher } from './food-matcher.js';
 import { splitFoodPhrases } from './food-phrases.js';
 import type { Mention, WrittenAmount } from './mentions.js';
 
@@ -17,7 +17,10 @@ export const UNKNOWN_FOOD: Pick<Food, 'portions'> = { portions: [] };
 
 const PER_ITEM_WORDS = createWordSet('po each');
 const TOTAL_WORDS = createWordSet('ukupno oko');
+const WHOLE_WORDS = createWordSet('ceo cela celo celu cio cijeli cijela cijelo cijelu');
 const BOTTLE_SIZE_PATTERN = /^(?:0\.\d+|1\.5)$/;
+/** After milk or yogurt, 0,5 and 1,5 are the fat content. */
+const DAIRY_BOTTLE_SIZE_PATTERN = /^0\.(?:2|25|33)$/;
 const MILLILITERS_PER_LITER = 1000;
 
 /** A count of a food that has no portions is a number of default servings. */
@@ -27,17 +30,21 @@ function convertItemAmount(amount: ParsedAmount, food: Food | null): ConvertedAm
   return convertAmount(amount, food ?? UNKNOWN_FOOD) ?? fallback;
 }
 
-function getLastToken({ words, amounts }: Mention): Token | undefined {
+/** Returns the number that opens or ends `item` and can be the liters of a bottle of `food`. */
+function findBottleSize({ words, amounts }: Mention, food: Food | null): Token | undefined {
+  if (food?.portions.some(({ unit }) => unit === 'deciliter') !== true) return undefined;
+  const pattern = food.nameLocal.includes('%') ? DAIRY_BOTTLE_SIZE_PATTERN : BOTTLE_SIZE_PATTERN;
   const tokens = [...words, ...amounts.flatMap((writtenAmount) => writtenAmount.tokens)];
-  return tokens.sort((first, second) => first.start - second.start).at(-1);
+  tokens.sort((first, second) => first.start - second.start);
+  const hasUnit = amounts.some(({ amount }) => amount.unit !== null);
+  const candidates = hasUnit ? [tokens.at(-1)] : [tokens.at(-1), tokens[0]];
+  return candidates.find((token) => pattern.test(token?.text ?? ''));
 }
 
-/** Reads the liters in "pivo 0,5". After milk or yogurt, such a number is the fat content. */
+/** Reads the liters in "pivo 0,5" and "0,33 piva". */
 function applyBottleSize(item: Mention, food: Food | null): WrittenAmount[] {
-  const token = getLastToken(item);
-  const isLiquid = food?.portions.some(({ unit }) => unit === 'deciliter') === true;
-  const isDrink = isLiquid && !food.nameLocal.includes('%');
-  if (!isDrink || !token || !BOTTLE_SIZE_PATTERN.test(token.text)) return item.amounts;
+  const token = findBottleSize(item, food);
+  if (token === undefined) return item.amounts;
   const quantity = Number(token.text) * MILLILITERS_PER_LITER;
   const amount: ParsedAmount = { quantity, unit: 'milliliter', portionLabel: null, size: null };
   const otherAmounts = item.amounts.filter(({ tokens }) => !tokens.includes(token));
@@ -63,6 +70,16 @@ function combineAmounts(
   return isPerItem || getError(multiplied) < getError(total) ? multiplied : total;
 }
 
+/** "Cela pica" and "ceo hleb" are two halves, since a count of 1 can mean one slice. */
+function convertWholeFood(words: readonly Token[], food: Food | null): ConvertedAmount | null {
+  if (!WHOLE_WORDS.has(words[0]?.text ?? '')) return null;
+  const half = convertItemAmount(
+    { quantity: 0.5, unit: null, portionLabel: null, size: null },
+    food,
+  );
+  return { ...half, grams: 2 * half.grams };
+}
+
 /** `item` holds the words and amounts of one food. Returns null when it has no amount. */
 export function estimateAmount(
   item: Mention,
@@ -74,9 +91,11 @@ export function estimateAmount(
   const ingredientCount = amounts.find(({ ingredientWords }) => ingredientWords !== null);
   if (ingredientCount?.ingredientWords && (first === undefined || first.amount.unit === null)) {
     const [ingredient] = splitFoodPhrases(ingredientCount.ingredientWords, matchFood);
-    const { grams } = convertItemAmount(ingredientCount.amount, ingredient?.match?.food ?? null);
+    const ingredientFood = ingredient?.match?.food ?? null;
+    const share = food && ingredientFood ? findRecipeShare(food, ingredientFood) : null;
+    const grams = convertItemAmount(ingredientCount.amount, ingredientFood).grams / (share ?? 1);
     return { grams: grams * (first?.amount.quantity ?? 1), portion: null, isApproximate: true };
   }
-  if (first === undefined) return null;
+  if (first === undefined) return convertWholeFood(item.words, food);
   return second ? combineAmounts(first, second, food) : convertItemAmount(first.amount, food);
 }

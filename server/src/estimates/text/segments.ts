@@ -1,5 +1,6 @@
 import {
   createWordSet,
+  isFunctionWord,
   isUnitWord,
   PREPOSITIONS,
   readAmount,
@@ -9,6 +10,7 @@ import {
 } from '@tanjir/food-core';
 import {
   FILLER_WORDS,
+  isModifier,
   OCCASION_NAME_PATTERN,
   OCCASION_WORDS,
   TIME_WORDS,
@@ -27,6 +29,8 @@ const SEPARATORS: ReadonlySet<string> = new Set([...',;+:=|!?•·/\n.']);
 const ALTERNATIVE_WORDS = createWordSet('ili or');
 const COMPARATIVE_WORDS = createWordSet('malo više manje ako treba so more less');
 const ARTICLES = createWordSet('a an the');
+/** Beside one of these, "so" is salt. */
+const SALT_CONTEXT_PATTERN = /^(?:biber|papar|ulje|morska|kuhinjska|himalajska|zacinska)$/;
 const MAX_ABBREVIATION_LENGTH = 3;
 
 function getText(tokens: readonly Token[], index: number): string {
@@ -105,9 +109,29 @@ function joinInstantCoffeeName(tokens: Token[]): Token[] {
   });
 }
 
+/** Reads the Macedonian "kafe so mleko" and "kafa sa malo mleka" as "kafa sa mlekom". */
+function normalizeWithPhrases(tokens: Token[]): Token[] {
+  const isNoun = (index: number): boolean => {
+    const word = getText(tokens, index);
+    return (
+      tokens[index]?.kind === 'word' &&
+      !isFunctionWord(word) &&
+      !isModifier(word) &&
+      !isUnitWord(word) &&
+      !SALT_CONTEXT_PATTERN.test(word)
+    );
+  };
+  return tokens.flatMap((token, index): Token[] => {
+    if (token.text === 'so' && isNoun(index - 1) && isNoun(index + 1))
+      return [{ ...token, text: 'sa' }];
+    const isSmallAddition = /^sa? malo$/.test(`${getText(tokens, index - 1)} ${token.text}`);
+    return isSmallAddition ? [] : [token];
+  });
+}
+
 /** Splits `text` at punctuation, parentheses and filler, and removes the filler. */
 export function splitSegments(text: string): Segment[] {
-  const tokens = joinInstantCoffeeName(tokenize(text));
+  const tokens = normalizeWithPhrases(joinInstantCoffeeName(tokenize(text)));
   let segment: Segment = { tokens: [], isNote: false, startsLine: true };
   const segments = [segment];
   const startSegment = (isNote: boolean, startsLine: boolean): void => {

@@ -36,6 +36,11 @@ describe('splitting', () => {
     ['čaj sa limunom, 200 ml', ['Biljni čaj 200', 'Limun']],
     ['po 100 g sira i šunke', ['Beli sir 100', 'Šunka 100']],
     ['Za doručak sam pojeo jabuku, a u 14:30 bananu.', ['Jabuka', 'Banana']],
+    ['pohovana piletina sa pirinčem', ['Pohovano belo meso', 'Pirinač, kuvani']],
+    ['kafa sa malo mleka', ['Domaća kafa sa mlekom']],
+    ['леб со путер', ['Beli hleb', 'Puter']],
+    ['biber so ulje', ['Biber', 'So', 'Suncokretovo ulje']],
+    ['omlet i 2 kuvana jaja', ['Omlet', 'Jaje, kuvano 104']],
     ['I had an apple for breakfast', ['Jabuka 170']],
   ])('splits %j', (text, expected) => {
     expect(summarize(text)).toEqual(expected);
@@ -77,6 +82,14 @@ describe('amounts', () => {
     ['2 jaja (120 g)', 120],
     ['voda 0,5', 500],
     ['jaja 2', 110],
+    ['0,33 piva', 333.3],
+    ['jogurt 0,2', 206],
+    ['čašica pavlake', 180],
+    ['cela pica', 560],
+    ['ceo hleb', 500],
+    ['omlet sa sirom od 2 jaja', 130],
+    ['kajgana (3 jaja)', 150],
+    ['3 jaja kajgana', 150],
   ])('reads %j as %d g', (text, grams) => {
     expect(estimate(text).map((item) => item.amount.grams)).toEqual([grams]);
   });
@@ -114,12 +127,20 @@ describe('matching', () => {
     });
   });
 
-  it.each(['kengurovo meso', 'sok od baobaba', 'unicorn steak', 'stolica'])(
+  it.each(['kengurovo meso', 'sok od baobaba', 'unicorn steak', 'stolica', 'rikata'])(
     'does not force %j onto a food',
     (text) => {
       expect(summarize(text)).toEqual(['?']);
     },
   );
+
+  it.each([
+    ['kogurt', 'Jogurt 2,8%'],
+    ['iletina', 'Piletina, pečena'],
+    ['kiselog mlkea', 'Kiselo mleko'],
+  ])('corrects the typo in %j', (text, nameLocal) => {
+    expect(summarize(text)).toEqual([nameLocal]);
+  });
 
   it('offers similar foods for an unknown one', () => {
     const [item] = estimate('sok od baobaba');
@@ -139,6 +160,9 @@ describe('matching', () => {
   it.each([
     ['konzerva graška', 'Grašak, iz konzerve'],
     ['sok od 2 limuna', 'Sok od limuna'],
+    ['kašika griza', 'Pšenični griz, sirov'],
+    ['10 g kakaa', 'Kakao prah'],
+    ['šolja kakaa', 'Kakao sa mlekom'],
   ])('refines the food of %j by its amount', (text, nameLocal) => {
     expect(estimate(text)).toMatchObject([{ food: { nameLocal } }]);
   });

@@ -1,6 +1,5 @@
 import { stemmer } from '@orama/stemmers/serbian';
 import {
-  type Amount,
   BOUNDS,
   type CatalogFood,
   clampToRange,
@@ -13,25 +12,16 @@ import {
   MATCH_QUALITY,
   roundTo,
 } from '@tanjir/food-core';
+import { mergeEggDishes } from './egg-dishes.js';
 import { createFoodMatcher, type FoodMatcher, MIN_CERTAIN_NAME_COVERAGE } from './food-matcher.js';
 import { type FoodPhrase, splitFoodPhrases } from './food-phrases.js';
 import { selectFood } from './food-selection.js';
 import { estimateAmount, UNKNOWN_FOOD } from './item-amount.js';
 import { findMentions, type Mention, type WrittenAmount } from './mentions.js';
 import { splitSegments } from './segments.js';
+import type { TextItem } from './text-item.js';
 
-export interface TextItem {
-  /** The part of the input that this item comes from. */
-  sourceText: string;
-  /** `sourceText` without its amount. */
-  foodText: string;
-  /** Null for an unknown food, which the user must resolve. */
-  food: Food | null;
-  amount: Amount;
-  isAmountSpecified: boolean;
-  confidence: 'low' | 'medium' | 'high';
-  alternatives: Food[];
-}
+export type { TextItem };
 
 export interface TextEstimator {
   estimateText(text: string, customFoods: Food[]): TextItem[];
@@ -118,15 +108,14 @@ function createItems({ words, amounts }: Mention, context: EstimateContext): Tex
 }
 
 export function createTextEstimator(catalogFoods: CatalogFood[]): TextEstimator {
-  const catalogIndex = createMemoryIndex(catalogFoods, stemmer);
-  // The index fills one initial letter at a time; no request should wait for that.
-  catalogIndex.findTermEntries([...'abcdefghijklmnopqrstuvz']);
+  const catalogIndex = createMemoryIndex(catalogFoods, stemmer, 'eager');
   return {
     estimateText(text, customFoods): TextItem[] {
       const matchFood = createFoodMatcher([createMemoryIndex(customFoods, stemmer), catalogIndex]);
-      return findMentions(splitSegments(text), matchFood).flatMap((mention) =>
+      const items = findMentions(splitSegments(text), matchFood).flatMap((mention) =>
         createItems(mention, { text, matchFood }),
       );
+      return mergeEggDishes(items);
     },
   };
 }
