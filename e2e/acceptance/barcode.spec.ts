@@ -44,7 +44,7 @@ test('acceptance 10: a denied camera shows an explanation and a settings button'
   await signIn();
   await getButton(page, 'Skeniraj barkod').click();
 
-  await expect(page.getByRole('heading', { name: 'Kamera nije dozvoljena' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Nema pristupa kameri' })).toBeVisible();
   await expect(page.getByText('Dozvolite pristup u podešavanjima telefona.')).toBeVisible();
   const dialogMessages: string[] = [];
   page.on('dialog', (dialog) => {

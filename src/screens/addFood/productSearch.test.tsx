@@ -66,7 +66,7 @@ describe('remote results', () => {
     await waitForRecords('logEntry', [{ foodId: REMOTE_AJVAR.id }]);
     server.setNetwork('offline');
     await search('probni ajvar');
-    await screen.findByText('Za još proizvoda potrebna je internet veza.');
+    await screen.findByText('Za pretragu ostalih proizvoda potrebna je internet veza.');
     expect(getRowLabels()[0]).toBe('Dodaj: Ajvar ljuti, probni');
   });
 

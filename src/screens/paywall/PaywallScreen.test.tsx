@@ -48,7 +48,7 @@ it('closes after restoring a subscription', async () => {
 it('shows a failed restore', async () => {
   await renderPaywall({ restore: () => Promise.reject(new Error('store failure')) });
   await pressButton('Već imam pretplatu');
-  expect(await screen.findByText(/^Prodavnica se ne odaziva/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Prodavnica nije dostupna/)).toBeOnTheScreen();
 });
 
 it('closes on foreground after a purchase made outside the app', async () => {
