@@ -1,5 +1,6 @@
 import { roundTo, SLOTS } from '@tanjir/food-core';
 import { deriveRecordId, type RecordWrite } from '@/database/recordStore';
+import { createWeightWrite } from '@/database/weightRepository';
 import { addDays, countDaysBetween, listDates, type LocalDate } from '@/domain/localDate';
 import type { DiaryLocation, FoodItem, Profile } from '@/domain/records';
 import { suggestTarget } from '@/domain/targets';
@@ -57,7 +58,7 @@ function createWeightRecords(userId: string, dates: LocalDate[]): RecordWrite[] 
   return dates.flatMap((date, index) => {
     if (index % 3 === 0) return [];
     const kg = roundTo(START_WEIGHT_KG - index * DAILY_LOSS_KG + 0.3 * Math.sin(index * 1.7), 1);
-    return { type: 'weight', id: deriveRecordId(userId, 'weight', date), data: { date, kg } };
+    return createWeightWrite(userId, date, kg);
   });
 }
 

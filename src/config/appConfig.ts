@@ -42,8 +42,8 @@ export function parseAppConfig(environment: Environment): AppConfig {
   const entries = Object.entries(environment).filter(([, value]) => value?.trim());
   const { data, error } = schema.safeParse(Object.fromEntries(entries));
   if (error) {
-    const problems = error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
-    throw new Error(`Invalid app configuration: ${problems.join('; ')}`);
+    const messages = error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+    throw new Error(`Invalid app configuration: ${messages.join('; ')}`);
   }
   const { EXPO_PUBLIC_OPERATOR_NAME: name, EXPO_PUBLIC_OPERATOR_EMAIL: email } = data;
   return {

@@ -8,6 +8,7 @@ import {
   type RepositoryContext,
 } from './recordStore';
 import { records } from './schema';
+import { createWeightWrite } from './weightRepository';
 
 export interface GoalRepository {
   /** Returns every target, sorted by `validFrom`. */
@@ -43,10 +44,7 @@ export function createGoalRepository(context: RepositoryContext): GoalRepository
       if (profile) {
         writes.push({ type: 'profile', id: deriveRecordId(userId, 'profile'), data: profile });
       }
-      if (weightKg !== undefined) {
-        const id = deriveRecordId(userId, 'weight', date);
-        writes.push({ type: 'weight', id, data: { date, kg: weightKg } });
-      }
+      if (weightKg !== undefined) writes.push(createWeightWrite(userId, date, weightKg));
       return saveRecords(context, writes);
     },
   };

@@ -12,14 +12,14 @@ export type Queries = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 export type WriteOrigin = 'user' | 'sync';
 
 export interface UserDatabase {
-  read: <Result>(work: (queries: Queries) => Promise<Result>) => Promise<Result>;
-  /** Runs `work` in one transaction and then notifies the subscribers. */
+  read: <Result>(operation: (queries: Queries) => Promise<Result>) => Promise<Result>;
+  /** Runs `operation` in one transaction and then notifies the subscribers. */
   write: <Result>(
-    work: (queries: Queries) => Promise<Result>,
+    operation: (queries: Queries) => Promise<Result>,
     origin?: WriteOrigin,
   ) => Promise<Result>;
   /** Like `write`, without the notification: for rows that no screen reads. */
-  writeSilently: <Result>(work: (queries: Queries) => Promise<Result>) => Promise<Result>;
+  writeSilently: <Result>(operation: (queries: Queries) => Promise<Result>) => Promise<Result>;
   subscribe: (listener: (origin: WriteOrigin) => void) => () => void;
   close: () => Promise<void>;
 }
@@ -36,14 +36,20 @@ export async function openUserDatabase(connection: SqlConnection): Promise<UserD
   const mutex = new Mutex();
   const listeners = new Set<(origin: WriteOrigin) => void>();
 
+  function runTransaction<Result>(
+    operation: (queries: Queries) => Promise<Result>,
+  ): Promise<Result> {
+    return mutex.runExclusive(() => queries.transaction(operation));
+  }
+
   return {
-    read: (work) => mutex.runExclusive(() => work(queries)),
-    async write(work, origin = 'user') {
-      const result = await mutex.runExclusive(() => queries.transaction(work));
+    read: (operation) => mutex.runExclusive(() => operation(queries)),
+    async write(operation, origin = 'user') {
+      const result = await runTransaction(operation);
       listeners.forEach((listener) => listener(origin));
       return result;
     },
-    writeSilently: (work) => mutex.runExclusive(() => queries.transaction(work)),
+    writeSilently: runTransaction,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

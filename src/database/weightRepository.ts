@@ -17,11 +17,13 @@ export interface WeightRepository {
   saveWeight: (weight: WeightData, previousDate?: LocalDate) => Promise<void>;
 }
 
-export function createWeightRepository(context: RepositoryContext): WeightRepository {
-  function createWrite(date: LocalDate, data: WeightData | null): RecordWrite {
-    return { type: 'weight', id: deriveRecordId(context.userId, 'weight', date), data };
-  }
+/** A null `kg` deletes the weight of `date`. */
+export function createWeightWrite(userId: string, date: LocalDate, kg: number | null): RecordWrite {
+  const id = deriveRecordId(userId, 'weight', date);
+  return { type: 'weight', id, data: kg === null ? null : { date, kg } };
+}
 
+export function createWeightRepository(context: RepositoryContext): WeightRepository {
   return {
     getWeights: (startDate = '') =>
       context.database.read((queries) =>
@@ -31,9 +33,10 @@ export function createWeightRepository(context: RepositoryContext): WeightReposi
         }),
       ),
 
-    saveWeight(weight, previousDate = weight.date) {
-      const removal = previousDate === weight.date ? [] : [createWrite(previousDate, null)];
-      return saveRecords(context, [...removal, createWrite(weight.date, weight)]);
+    saveWeight({ date, kg }, previousDate = date) {
+      const { userId } = context;
+      const removals = previousDate === date ? [] : [createWeightWrite(userId, previousDate, null)];
+      return saveRecords(context, [...removals, createWeightWrite(userId, date, kg)]);
     },
   };
 }

@@ -37,9 +37,9 @@ function scaleItem(item: FoodItem, share: number): FoodItem {
   if (item.grams === null || !item.per100) return { ...item, ...scaleNutrition(item, share) };
 
   const exactGrams = item.grams * share;
-  const isTooLight = exactGrams < BOUNDS.grams.min;
-  const grams = isTooLight ? BOUNDS.grams.min : roundTo(exactGrams, 2);
-  const per100 = isTooLight ? scalePer100(item.per100, exactGrams / grams) : item.per100;
+  const isBelowMinimum = exactGrams < BOUNDS.grams.min;
+  const grams = isBelowMinimum ? BOUNDS.grams.min : roundTo(exactGrams, 2);
+  const per100 = isBelowMinimum ? scalePer100(item.per100, exactGrams / grams) : item.per100;
   const isWholePortionCount = item.portion && Number.isInteger(grams / item.portion.grams);
   const portion = isWholePortionCount ? item.portion : null;
   return { ...item, grams, portion, per100, ...calculateNutrition(per100, grams) };

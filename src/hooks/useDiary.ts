@@ -4,6 +4,7 @@ import type { Streak } from '@/database/streakRepository';
 import { summarizeHistory, type FoodHistory } from '@/domain/foodHistory';
 import type { LocalDate } from '@/domain/localDate';
 import type { DayTotals, Target } from '@/domain/records';
+import { findTargetOn } from '@/domain/targets';
 import { useDayStore } from '@/store/dayStore';
 import { useLocalQuery } from './useLocalData';
 
@@ -33,6 +34,11 @@ export function useDayTotals(startDate: LocalDate, endDate: LocalDate): DayTotal
 
 export function useTargets(): Target[] | undefined {
   return useLocalQuery(['targets'], ({ goals }) => goals.getTargets());
+}
+
+export function useCurrentTarget(): Target | null {
+  const today = useDayStore((state) => state.today);
+  return findTargetOn(useTargets() ?? [], today);
 }
 
 export function useStreak(): Streak | undefined {

@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Gradient, Icon, Touchable, type IconName } from '@/components/base';
-import { useRuntime } from '@/hooks/useRuntime';
-import { getSlotAt } from '@/domain/localDate';
 import { playHaptic } from '@/services/device/haptics';
 import { useDayStore } from '@/store/dayStore';
 import { createThemedStyles, layout, RADII, SPACING, useTheme } from '@/theme';
@@ -25,13 +23,12 @@ const TAB_ICONS: Record<keyof TabRoutes, { selected: IconName; idle: IconName }>
 function ScanButton({ isOnToday }: { isOnToday: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { getCurrentTime } = useRuntime();
   const openAddFood = useOpenAddFood();
 
   function openScanner(): void {
     const { today, selectedDate } = useDayStore.getState();
     const date = isOnToday ? selectedDate : today;
-    openAddFood({ date, slot: getSlotAt(getCurrentTime()) }, 'barcode');
+    openAddFood({ date }, 'barcode');
   }
 
   return (

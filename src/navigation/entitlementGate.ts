@@ -1,4 +1,6 @@
-import type { DiaryLocation } from '@/domain/records';
+import type { Slot } from '@tanjir/food-core';
+import { getSlotAt, type LocalDate } from '@/domain/localDate';
+import { useRuntime } from '@/hooks/useRuntime';
 import { isEntitled } from '@/store/entitlementStore';
 import { useMainNavigation, type AddFoodMethod } from './routes';
 
@@ -12,11 +14,16 @@ export function useEntitlementGate(): () => boolean {
   };
 }
 
-export function useOpenAddFood(): (location: DiaryLocation, method?: AddFoodMethod) => void {
+/** Without a `slot`, the returned function chooses the one for the time of day. */
+export function useOpenAddFood(): (
+  location: { date: LocalDate; slot?: Slot },
+  method?: AddFoodMethod,
+) => void {
   const navigation = useMainNavigation();
+  const { getCurrentTime } = useRuntime();
   const checkEntitlement = useEntitlementGate();
-  return (location, method = 'search') => {
+  return ({ date, slot = getSlotAt(getCurrentTime()) }, method = 'search') => {
     if (!checkEntitlement()) return;
-    navigation.navigate('AddFood', { destination: { kind: 'diary', ...location }, method });
+    navigation.navigate('AddFood', { destination: { kind: 'diary', date, slot }, method });
   };
 }

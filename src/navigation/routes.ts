@@ -24,7 +24,8 @@ export interface LoggingParams {
   estimateId?: string;
 }
 
-export type NutritionBasis = '100g' | '100ml';
+export const NUTRITION_BASES = ['100g', '100ml'] as const;
+export type NutritionBasis = (typeof NUTRITION_BASES)[number];
 
 /** What was read from a nutrition label. */
 export interface LabelParams {

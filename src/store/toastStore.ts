@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const TOAST_DURATION_MS = 5000;
+const TOAST_DURATION_MS = 5000;
 
 export interface ToastRequest {
   message: string;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFoodHistory } from '@/hooks/useDiary';
-import { Dialog, EmptyState, Sheet } from '../base';
+import { Dialog, Sheet } from '../base';
 import type { FoodAmountHandler } from '../food/FoodAmountRow';
+import { NoResults } from './NoResults';
 import { SearchField } from './SearchField';
 import { SearchResultList } from './SearchResultList';
 
@@ -16,7 +16,7 @@ interface FoodPickerModalProps {
 /** Search that hands one food back to the calling screen; open while it is mounted. */
 export function FoodPickerModal(props: FoodPickerModalProps): ReactElement {
   const { title, initialText = '', onSelect, onClose } = props;
-  const { t } = useTranslation();
+
   const history = useFoodHistory();
   const [text, setText] = useState(initialText);
 
@@ -32,13 +32,7 @@ export function FoodPickerModal(props: FoodPickerModalProps): ReactElement {
               onClose();
               onSelect(food, amount);
             }}
-            emptyState={
-              <EmptyState
-                illustration="magnifier"
-                title={t('addFood.noResults.title')}
-                message={t('addFood.noResults.tryAnother')}
-              />
-            }
+            emptyState={<NoResults />}
           />
         )}
       </Sheet>

@@ -15,7 +15,7 @@ export interface FoodSection {
 }
 
 /** Lists each food once, in the first section that has it, and drops empty sections. */
-function removeRepeats(sections: FoodSection[]): FoodSection[] {
+function removeDuplicates(sections: FoodSection[]): FoodSection[] {
   const listedIds = new Set<string>();
   return sections
     .map((section) => {
@@ -35,7 +35,7 @@ export function useSuggestions(history: FoodHistory): FoodSection[] | undefined 
     ['suggestions', usualIds, recentIds],
     async ({ foods, catalog }) => {
       const favoriteIds = (await foods.getFavoriteIds()).slice(0, SUGGESTION_LIMITS.favorites);
-      return removeRepeats([
+      return removeDuplicates([
         { name: 'usual', foods: await foods.getFoods(usualIds) },
         { name: 'favorites', foods: await foods.getFoods(favoriteIds) },
         { name: 'recent', foods: await foods.getFoods(recentIds) },
@@ -66,7 +66,7 @@ export function useSearchResults(text: string, history: FoodHistory): SearchResu
     const foods = await catalog.searchFoods(request);
     const firstNewIndex = foods.findIndex((food) => !useCounts.has(food.id));
     const knownFoods = firstNewIndex === -1 ? foods : foods.slice(0, firstNewIndex);
-    const sections = removeRepeats([
+    const sections = removeDuplicates([
       { name: 'recent', foods: knownFoods },
       { name: 'results', foods },
     ]);

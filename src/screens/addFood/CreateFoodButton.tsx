@@ -1,7 +1,8 @@
-import { BOUNDS, parseFoodQuery } from '@tanjir/food-core';
+import { parseFoodQuery } from '@tanjir/food-core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/base';
+import { truncateName } from '@/domain/truncateName';
 import { useMainNavigation, type Destination } from '@/navigation/routes';
 
 interface CreateFoodButtonProps {
@@ -12,7 +13,7 @@ interface CreateFoodButtonProps {
 }
 
 function createFoodName(text: string): string {
-  const name = parseFoodQuery(text).foodText.trim().slice(0, BOUNDS.nameLength.max);
+  const name = truncateName(parseFoodQuery(text).foodText.trim());
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 

@@ -11,13 +11,14 @@ interface BarcodeEntryPanelProps {
 export function BarcodeEntryPanel({ onSubmit, onClose }: BarcodeEntryPanelProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  // An unfinished code passes through 8 and 12 digits, so problems are shown only on submit.
-  const [problem, setProblem] = useState<'format' | 'checkDigit' | null>(null);
+  // An unfinished code passes through 8 and 12 digits, so errors are shown only on submit.
+  const [errorCode, setErrorCode] = useState<'format' | 'checkDigit' | null>(null);
 
   function submit(): void {
     const barcode = normalizeBarcode(text);
-    if (!barcode) return setProblem('format');
-    if (!hasValidCheckDigit(barcode) && problem !== 'checkDigit') return setProblem('checkDigit');
+    if (!barcode) return setErrorCode('format');
+    if (!hasValidCheckDigit(barcode) && errorCode !== 'checkDigit')
+      return setErrorCode('checkDigit');
     onSubmit(barcode);
     onClose();
   }
@@ -33,16 +34,16 @@ export function BarcodeEntryPanel({ onSubmit, onClose }: BarcodeEntryPanelProps)
         submitBehavior="submit"
         value={text}
         hint={t('barcode.codeHint')}
-        error={problem === 'format' ? t('barcode.invalidFormat') : undefined}
-        warning={problem === 'checkDigit' ? t('barcode.wrongCheckDigit') : undefined}
+        error={errorCode === 'format' ? t('barcode.invalidFormat') : undefined}
+        warning={errorCode === 'checkDigit' ? t('barcode.wrongCheckDigit') : undefined}
         onChangeText={(nextText) => {
           setText(nextText);
-          setProblem(null);
+          setErrorCode(null);
         }}
         onSubmitEditing={submit}
       />
       <Button
-        label={t(problem === 'checkDigit' ? 'barcode.findAnyway' : 'barcode.find')}
+        label={t(errorCode === 'checkDigit' ? 'barcode.findAnyway' : 'barcode.find')}
         onPress={submit}
       />
     </Panel>

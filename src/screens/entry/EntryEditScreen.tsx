@@ -48,7 +48,7 @@ function EntrySheet({ entry, onSubmit, isInvalid, children }: EntrySheetProps): 
   });
 
   function deleteEntry(): void {
-    deleteRecords({ ids: [entry.id], message: t('common.deleted', { name }) });
+    deleteRecords({ ids: [entry.id], name });
     navigation.goBack();
   }
 

@@ -5,6 +5,7 @@ import {
   pressButton,
   renderAtLunchtime,
   scanBarcode,
+  selectOption,
 } from '../../../dev/testing/foodSteps';
 import { createFoodRecord, UNKNOWN_BARCODE } from '../../../dev/testing/productFactories';
 
@@ -157,6 +158,19 @@ describe('liquids', () => {
     await screen.findByLabelText('Količina');
     await pressButton('Dodaj u ručak');
     await waitForRecords('logEntry', [{ grams: 92, kcal: 813.3 }]);
+  });
+
+  it('refuses kcal per 100 ml that would round to more than 900 per 100 g', async () => {
+    await openNewFood();
+    await selectOption('Na 100 ml');
+    await fillFields({
+      Naziv: 'Ulje',
+      Kalorije: '824',
+      ...ZERO_MACROS,
+      'Težina 100 ml': '91,5551',
+    });
+    await pressButton('Sačuvaj');
+    expect(await screen.findByText('Unesite od 0 do 823,99')).toBeOnTheScreen();
   });
 
   it('converts values per 100 ml by the weight of 100 ml', async () => {

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { Button, FormField, Notice, Sheet } from '@/components/base';
 import { DiscardPanel } from '@/components/DiscardPanel';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { MainScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
 import { BarcodeField } from './BarcodeField';
 import { createFoodData } from './foodFormValues';
 import { NutritionFields } from './NutritionFields';
 import { PortionFields } from './PortionFields';
-import { useDeleteFood } from './useDeleteFood';
 import { useFoodForm } from './useFoodForm';
 import { useSaveFood } from './useSaveFood';
 
@@ -27,12 +28,13 @@ export function FoodFormScreen({ route, navigation }: MainScreenProps<'FoodForm'
   const form = useFoodForm(params);
   const guard = useDiscardGuard(form.formState.isDirty);
   const submission = useSaveFood(params, guard.allowRemoval);
-  const deleteFood = useDeleteFood();
+  const { formatName } = useFormatter();
+  const deleteRecords = useUndoableDelete();
   const mode = getMode(food);
   const submit = form.handleSubmit((values) => submission.run(createFoodData(values, food)));
 
   function deleteAndClose(deletedFood: Food): void {
-    deleteFood(deletedFood);
+    deleteRecords({ ids: [deletedFood.id], name: formatName(deletedFood) });
     guard.allowRemoval();
     navigation.goBack();
   }

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, EmptyState, IconButton, Screen, SkeletonRows } from '@/components/base';
 import { FoodRow } from '@/components/food/FoodRow';
+import { NoResults } from '@/components/search/NoResults';
 import { SearchField } from '@/components/search/SearchField';
 import { matchesName } from '@/domain/nameMatching';
 import { useCustomFoods } from '@/hooks/useFoods';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { MainScreenProps } from '@/navigation/routes';
 import { SPACING } from '@/theme';
-import { useDeleteFood } from './useDeleteFood';
 
 /** A shorter list fits on the screen. */
 const FILTER_MIN_FOOD_COUNT = 8;
@@ -19,7 +20,7 @@ export function MyFoodsScreen({ navigation }: MainScreenProps<'MyFoods'>): React
   const { t } = useTranslation();
   const { formatName, formatKcal } = useFormatter();
   const foods = useCustomFoods();
-  const deleteFood = useDeleteFood();
+  const deleteRecords = useUndoableDelete();
   const [text, setText] = useState('');
   const hasFilter = text !== '' || (foods?.length ?? 0) >= FILTER_MIN_FOOD_COUNT;
 
@@ -42,7 +43,7 @@ export function MyFoodsScreen({ navigation }: MainScreenProps<'MyFoods'>): React
           <IconButton
             icon="trash-outline"
             label={t('foodForm.list.delete', { name })}
-            onPress={() => deleteFood(food)}
+            onPress={() => deleteRecords({ ids: [food.id], name })}
           />
         }
       />
@@ -50,11 +51,7 @@ export function MyFoodsScreen({ navigation }: MainScreenProps<'MyFoods'>): React
   }
 
   const emptyState = hasFilter ? (
-    <EmptyState
-      illustration="magnifier"
-      title={t('addFood.noResults.title')}
-      message={t('addFood.noResults.tryAnother')}
-    />
+    <NoResults />
   ) : (
     <EmptyState
       illustration="package"

@@ -8,14 +8,12 @@ import { MacroFields } from '@/components/food/MacroFields';
 import { getEnergyAdvice } from '@/domain/customFood';
 import { parseNumberInput } from '@/domain/numberInput';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { LabelParams } from '@/navigation/routes';
+import { NUTRITION_BASES, type LabelParams } from '@/navigation/routes';
 import { layout } from '@/theme';
 import { EnergyNotice } from './EnergyNotice';
 import { FormSection } from './FormSection';
 import { LabelPhoto } from './LabelPhoto';
 import { getBasisGrams, type FoodForm } from './useFoodForm';
-
-const BASES = ['100g', '100ml'] as const;
 
 interface NutritionFieldsProps {
   form: FoodForm;
@@ -65,7 +63,7 @@ export function NutritionFields({ form, label }: NutritionFieldsProps): ReactEle
       {label?.photoUri && <LabelPhoto uri={label.photoUri} />}
       <SegmentedControl
         label={t('foodForm.basis')}
-        values={BASES}
+        values={NUTRITION_BASES}
         selectedValue={basis}
         getLabel={(value) => t(`foodForm.bases.${value}`)}
         onSelect={(value) => {

@@ -15,7 +15,7 @@ import { parseNumberInput } from '@/domain/numberInput';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useCustomFoods } from '@/hooks/useFoods';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { FoodFormParams } from '@/navigation/routes';
+import { NUTRITION_BASES, type FoodFormParams } from '@/navigation/routes';
 import {
   createInitialText,
   WATER_DECILITER_GRAMS,
@@ -34,8 +34,9 @@ export function getBasisGrams(text: Pick<FoodFormText, 'basis' | 'deciliterGrams
   return grams !== null && isInRange(grams, DECILITER_GRAMS_RANGE) ? grams : WATER_DECILITER_GRAMS;
 }
 
+/** Rounds down to two decimals, so that the maximum converts back to a value within `per100Range`. */
 function scaleRange(per100Range: Range, basisGrams: number): Range {
-  return { ...per100Range, max: roundTo((per100Range.max * basisGrams) / 100, 2) };
+  return { ...per100Range, max: Math.floor(roundTo(per100Range.max * basisGrams, 6)) / 100 };
 }
 
 export function useFoodForm(params: FoodFormParams): FoodForm {
@@ -70,7 +71,7 @@ export function useFoodForm(params: FoodFormParams): FoodForm {
         name: fields.name,
         brand: fields.optionalName,
         barcode,
-        basis: z.enum(['100g', '100ml']),
+        basis: z.enum(NUTRITION_BASES),
         deciliterGrams:
           text.basis === '100ml'
             ? fields.number(DECILITER_GRAMS_RANGE)

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Section, Sheet, TextField } from '@/components/base';
 import { NutritionCard } from '@/components/food/NutritionCard';
+import { TotalsLine } from '@/components/food/TotalsLine';
 import { getMealGrams, scaleNutrition } from '@/domain/savedMeal';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MainScreenProps } from '@/navigation/routes';
@@ -17,7 +18,7 @@ export function MealBuilderScreen({
 }: MainScreenProps<'MealBuilder'>): ReactElement {
   const { destination } = route.params;
   const { t } = useTranslation();
-  const { formatKcal, formatGrams, formatMacros, formatInput } = useFormatter();
+  const { formatGrams, formatInput } = useFormatter();
   const { draft, updateDraft, content, errors, save, isSaving } = useMealBuilder(() => {
     if (destination) navigation.popTo('AddFood', { destination, method: 'meal' });
     else navigation.goBack();
@@ -31,12 +32,7 @@ export function MealBuilderScreen({
       title={t(draft.savedMeal ? 'meals.editTitle' : 'meals.newTitle')}
       footer={
         <>
-          <View accessible style={layout.row}>
-            <AppText variant="secondary" color="textSecondary" style={layout.grow}>
-              {`${t('meals.total')} · ${formatMacros(totals)}`}
-            </AppText>
-            <AppText variant="section">{formatKcal(totals.kcal)}</AppText>
-          </View>
+          <TotalsLine totals={totals} />
           <Button label={t('meals.save')} isLoading={isSaving} onPress={save} />
         </>
       }

@@ -1,10 +1,11 @@
-import { BOUNDS, sumNutrition } from '@tanjir/food-core';
+import { sumNutrition } from '@tanjir/food-core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/base';
 import { FoodRow } from '@/components/food/FoodRow';
 import type { FoodItem, LoggedItem, SavedMeal } from '@/domain/records';
 import { getMealIllustration, getServingItems } from '@/domain/savedMeal';
+import { truncateName } from '@/domain/truncateName';
 import { useDestination } from '@/hooks/useDestination';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
@@ -45,13 +46,13 @@ export function SavedMealRow(props: SavedMealRowProps): ReactElement {
   }
 
   function duplicateMeal(): void {
-    const name = t('meals.copyName', { name: meal.name }).slice(0, BOUNDS.nameLength.max);
+    const name = truncateName(t('meals.copyName', { name: meal.name }));
     editMeal({ ...meal, id: undefined, name });
   }
 
   function deleteMeal(): void {
     setIsPanelOpen(false);
-    deleteRecords({ ids: [meal.id], message: t('common.deleted', { name: meal.name }) });
+    deleteRecords({ ids: [meal.id], name: meal.name });
   }
 
   return (

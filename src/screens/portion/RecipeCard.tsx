@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Icon, Illustration, Touchable } from '@/components/base';
 import { createFoodItem } from '@/domain/foodItem';
+import { truncateName } from '@/domain/truncateName';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalQuery } from '@/hooks/useLocalData';
 import type { Destination } from '@/navigation/routes';
@@ -34,7 +35,7 @@ export function RecipeCard({ food, destination }: RecipeCardProps): ReactElement
       Math.round(cookedGrams / getUsualAmount(food).grams),
       BOUNDS.servings,
     );
-    const name = t('meals.ownVersion', { name: formatName(food) }).slice(0, BOUNDS.nameLength.max);
+    const name = truncateName(t('meals.ownVersion', { name: formatName(food) }));
     openBuilder({ name, servings, cookedGrams, items }, destination);
   }
 

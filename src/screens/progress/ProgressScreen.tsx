@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, SegmentedControl, Skeleton, TabScreen } from '@/components/base';
-import { getSlotAt } from '@/domain/localDate';
 import { MIN_CHART_DAY_COUNT } from '@/domain/progress';
 import { useProgress } from '@/hooks/useDiary';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useOpenAddFood } from '@/navigation/entitlementGate';
 import { useDayStore } from '@/store/dayStore';
 import { RADII } from '@/theme';
@@ -17,7 +15,6 @@ const PERIOD_DAY_COUNTS = [7, 30, 90] as const;
 
 function EmptyIntake({ loggedDayCount }: { loggedDayCount: number }): ReactElement {
   const { t } = useTranslation();
-  const { getCurrentTime } = useRuntime();
   const today = useDayStore((state) => state.today);
   const openAddFood = useOpenAddFood();
 
@@ -28,10 +25,7 @@ function EmptyIntake({ loggedDayCount }: { loggedDayCount: number }): ReactEleme
         title={t(loggedDayCount === 0 ? 'progress.empty.noDays' : 'progress.empty.oneDay')}
         message={t('progress.empty.message')}
       >
-        <Button
-          label={t('progress.empty.action')}
-          onPress={() => openAddFood({ date: today, slot: getSlotAt(getCurrentTime()) })}
-        />
+        <Button label={t('progress.empty.action')} onPress={() => openAddFood({ date: today })} />
       </EmptyState>
     </Card>
   );

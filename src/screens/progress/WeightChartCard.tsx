@@ -8,11 +8,11 @@ import type { LocalDate } from '@/domain/localDate';
 import { MIN_CHART_DAY_COUNT } from '@/domain/progress';
 import { calculateWeeklyRate, type TrendPoint } from '@/domain/weightTrend';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { useEntitlementGate } from '@/navigation/entitlementGate';
 import { useMainNavigation } from '@/navigation/routes';
 import { layout, useTheme } from '@/theme';
 import { ChartHeading, type ChartHeadingProps } from './ChartHeading';
-import { useWeightUnit } from './useWeightUnit';
 import { WeightPanel } from './WeightPanel';
 
 const MIN_TICK_STEP = 0.5;

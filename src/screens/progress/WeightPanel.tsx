@@ -9,10 +9,10 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalMutation, useLocalQuery } from '@/hooks/useLocalData';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { playHaptic } from '@/services/device/haptics';
 import { useDayStore } from '@/store/dayStore';
 import { layout } from '@/theme';
-import { useWeightUnit } from './useWeightUnit';
 
 interface WeightPanelProps {
   /** The weight to edit; omit it to add one. */

@@ -16,10 +16,10 @@ import { convertFromMetric } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalQuery } from '@/hooks/useLocalData';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
+import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { useEntitlementGate } from '@/navigation/entitlementGate';
 import { useDayStore } from '@/store/dayStore';
 import { layout, SPACING } from '@/theme';
-import { useWeightUnit } from './useWeightUnit';
 import { WeightPanel } from './WeightPanel';
 
 export function WeightsScreen(): ReactElement {
@@ -52,9 +52,7 @@ export function WeightsScreen(): ReactElement {
         <IconButton
           icon="trash-outline"
           label={t('progress.deleteWeight', { date })}
-          onPress={() =>
-            deleteRecords({ ids: [weight.id], message: t('common.deleted', { name }) })
-          }
+          onPress={() => deleteRecords({ ids: [weight.id], name })}
         />
       </Card>
     );

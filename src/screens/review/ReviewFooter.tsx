@@ -2,7 +2,8 @@ import { BOUNDS, sumNutrition } from '@tanjir/food-core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button } from '@/components/base';
+import { Button } from '@/components/base';
+import { TotalsLine } from '@/components/food/TotalsLine';
 import type { FoodItem } from '@/domain/records';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompact } from '@/hooks/useIsCompact';
@@ -21,37 +22,24 @@ interface ReviewFooterProps {
 export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   const { items, incompleteRow, isSaving, onSave, onSaveAsMeal } = props;
   const { t } = useTranslation();
-  const { formatName, formatMacros, formatKcal } = useFormatter();
+  const { formatName } = useFormatter();
   const isCompact = useIsCompact();
-  const totals = sumNutrition(items);
+
   const canSave = items.length > 0 && !incompleteRow;
   const { max } = BOUNDS.mealItemCount;
 
-  function getWarning(): string | null {
+  function getWarning(): string | undefined {
     if (incompleteRow) {
       const reason = incompleteRow.per100 ? 'fixAmount' : 'fixUnknown';
       return t(`estimates.review.${reason}`, { name: formatName(incompleteRow) });
     }
     if (items.length === 0) return t('estimates.review.noItems');
-    return items.length > max ? t('meals.tooMany', { max }) : null;
+    return items.length > max ? t('meals.tooMany', { max }) : undefined;
   }
-  const warning = getWarning();
 
   return (
     <>
-      <View accessible role="summary" aria-live="polite" style={layout.row}>
-        <AppText
-          variant={warning ? 'label' : 'secondary'}
-          color={warning ? 'warning' : 'textSecondary'}
-          numberOfLines={2}
-          style={layout.grow}
-        >
-          {warning ?? `${t('meals.total')} · ${formatMacros(totals)}`}
-        </AppText>
-        <AppText variant="heading" isNumeric>
-          {formatKcal(totals.kcal)}
-        </AppText>
-      </View>
+      <TotalsLine totals={sumNutrition(items)} warning={getWarning()} />
       <View style={layout.columns}>
         <Button
           label={t('estimates.review.saveAsMeal')}

@@ -19,7 +19,7 @@ import { RowPanel } from './RowPanel';
 import { useReviewRows } from './useReviewRows';
 import { useSaveReview } from './useSaveReview';
 
-type Dialog =
+type OpenDialog =
   { kind: 'add' | 'mealName' } | { kind: 'edit' | 'replace'; index: number; row: ReviewRow };
 
 export function ReviewScreen({ route }: MainScreenProps<'Review'>): ReactElement {
@@ -30,7 +30,7 @@ export function ReviewScreen({ route }: MainScreenProps<'Review'>): ReactElement
   const guard = useDiscardGuard(review.isEdited);
   const saving = useSaveReview(route.params, guard.allowRemoval);
   const { close } = useDestination(destination);
-  const [dialog, setDialog] = useState<Dialog | null>(null);
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
 
   function saveAsMeal(mealName: string): void {

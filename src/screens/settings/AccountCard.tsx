@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Gradient, Icon } from '@/components/base';
 import { toLocalDate } from '@/domain/localDate';
-import { findTargetOn } from '@/domain/targets';
-import { convertFromMetric, WEIGHT_UNITS } from '@/domain/units';
+import { convertFromMetric } from '@/domain/units';
 import { useAccount } from '@/hooks/useAccount';
-import { useStreak, useTargets } from '@/hooks/useDiary';
+import { useCurrentTarget, useStreak } from '@/hooks/useDiary';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalQuery } from '@/hooks/useLocalData';
+import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { useMainNavigation } from '@/navigation/routes';
 import { getPlanPeriod } from '@/services/billing/plans';
-import { useDayStore } from '@/store/dayStore';
-import { useEntitlement, useSubscriptionStatus } from '@/store/entitlementStore';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useEntitlement, useIsEntitled, useSubscriptionStatus } from '@/store/entitlementStore';
 import { createThemedStyles, layout, lightTheme, RADII, SPACING, ThemeContext } from '@/theme';
 
 const MISSING_VALUE = '–';
@@ -61,9 +59,8 @@ function Figures(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatter();
-  const today = useDayStore((state) => state.today);
-  const unit = WEIGHT_UNITS[useSettingsStore((settings) => settings.units)];
-  const target = findTargetOn(useTargets() ?? [], today);
+  const unit = useWeightUnit();
+  const target = useCurrentTarget();
   const weightKg = useLocalQuery(['body'], ({ goals }) => goals.getBody())?.weightKg;
   const weight = weightKg && `${formatNumber(convertFromMetric(weightKg, unit), 1)} ${unit.symbol}`;
   const streak = useStreak();
@@ -88,7 +85,7 @@ export function AccountCard(): ReactElement {
   const styles = useStyles();
   const navigation = useMainNavigation();
   const { email } = useAccount().user;
-  const isSubscribed = useSubscriptionStatus() === 'active';
+  const isEntitled = useIsEntitled();
 
   return (
     <Gradient style={styles.card}>
@@ -105,7 +102,7 @@ export function AccountCard(): ReactElement {
           <PlanBadge />
         </View>
       </View>
-      {isSubscribed ? (
+      {isEntitled ? (
         <Figures />
       ) : (
         // The gradient is the same blue in both themes, and needs the light button.

@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, ListGroup, ListRow, Section, TabScreen } from '@/components/base';
-import { findTargetOn } from '@/domain/targets';
-import { useTargets } from '@/hooks/useDiary';
+import { useCurrentTarget } from '@/hooks/useDiary';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRestorePurchases } from '@/hooks/useSubscription';
 import { useMainNavigation } from '@/navigation/routes';
-import { useDayStore } from '@/store/dayStore';
 import { layout, SPACING } from '@/theme';
 import { useSyncState } from '../sync/useSyncState';
 import { AccountCard } from './AccountCard';
@@ -27,8 +25,7 @@ function DietSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const { formatMacros } = useFormatter();
-  const today = useDayStore((state) => state.today);
-  const target = findTargetOn(useTargets() ?? [], today);
+  const target = useCurrentTarget();
 
   return (
     <Section title={t('settings.sections.diet')}>

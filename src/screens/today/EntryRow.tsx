@@ -28,7 +28,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): 
   const description = formatItemAmount(entry);
 
   function deleteEntry(): void {
-    deleteRecords({ ids: [entry.id], message: t('common.deleted', { name }) });
+    deleteRecords({ ids: [entry.id], name });
   }
 
   return (

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, IllustrationTile, Touchable } from '@/components/base';
-import { getSlotAt } from '@/domain/localDate';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useOpenAddFood } from '@/navigation/entitlementGate';
 import { useMainNavigation } from '@/navigation/routes';
 import { useDayStore } from '@/store/dayStore';
@@ -22,7 +20,6 @@ export function NextStepCard({ hasTarget, hasEntries }: NextStepCardProps): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useMainNavigation();
-  const { getCurrentTime } = useRuntime();
   const openAddFood = useOpenAddFood();
   const date = useDayStore((state) => state.selectedDate);
   const isEntitled = useIsEntitled();
@@ -33,7 +30,7 @@ export function NextStepCard({ hasTarget, hasEntries }: NextStepCardProps): Reac
   const actions = {
     subscribe: () => navigation.navigate('Paywall'),
     setTargets: () => navigation.navigate('Onboarding'),
-    addMeal: () => openAddFood({ date, slot: getSlotAt(getCurrentTime()) }),
+    addMeal: () => openAddFood({ date }),
   };
 
   return (

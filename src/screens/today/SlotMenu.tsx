@@ -48,7 +48,7 @@ export function SlotMenu({ location, entries }: SlotMenuProps): ReactElement {
   function deleteAll(): void {
     closeMenu();
     const ids = entries.map((entry) => entry.id);
-    deleteRecords({ ids, message: t('common.deleted', { name: slotName }) });
+    deleteRecords({ ids, name: slotName });
   }
 
   return (

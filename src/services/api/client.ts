@@ -4,7 +4,7 @@ import type { AppServices } from '../appServices';
 import { ApiError, toApiError } from './apiError';
 import type { Session } from './types';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A 401 without one of these codes comes from a proxy and says nothing about the token. */
 const TOKEN_REFUSAL_CODES = ['unauthorized', 'account_deleted'];

@@ -7,8 +7,8 @@ import {
   type EstimateInput,
 } from '../api/estimatesApi';
 
-export const POLL_INTERVAL_MS = 2000;
-export const POLL_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 2000;
+const POLL_TIMEOUT_MS = 60_000;
 /** A shorter run of failed polls, as on a switch from Wi-Fi to mobile data, is tolerated. */
 const MAX_CONSECUTIVE_POLL_FAILURES = 3;
 

@@ -118,6 +118,8 @@ export async function createSyncEngine(
     status,
     synchronize: () => (queuedRun ??= runMutex.runExclusive(runSync)),
     refreshStatus,
-    close: () => void (isClosed = true),
+    close() {
+      isClosed = true;
+    },
   };
 }
