@@ -3,6 +3,7 @@ import { Sheet } from '@/components/base';
 import { DestinationTitle } from '@/components/food/DestinationTitle';
 import type { LoggedItem } from '@/domain/records';
 import { useDestination } from '@/hooks/useDestination';
+import { useDoubleTapFilter } from '@/hooks/useDoubleTapFilter';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Addition } from '@/hooks/useLogItems';
 import { ADD_FOOD_METHODS, type AddFoodMethod, type MainScreenProps } from '@/navigation/routes';
@@ -31,12 +32,15 @@ export function AddFoodScreen({ route, navigation }: MainScreenProps<'AddFood'>)
   const { destination, method, barcode } = route.params;
   const { addItems, close } = useDestination(destination);
   const isCompact = useIsCompact();
+  const isDoubleTap = useDoubleTapFilter();
   const [additions, setAdditions] = useState<Addition[]>([]);
   const [hasText, setHasText] = useState(false);
   const lastAddition = additions.at(-1);
+  const addedItems = additions.flatMap(({ items }) => items);
   const MethodTab = METHOD_TABS[method];
 
   async function addWithoutClosing(items: LoggedItem[]): Promise<void> {
+    if (isDoubleTap(JSON.stringify(items))) return;
     const addition = await addItems(items);
     if (addition) setAdditions((previous) => [...previous, addition]);
   }
@@ -57,7 +61,12 @@ export function AddFoodScreen({ route, navigation }: MainScreenProps<'AddFood'>)
       hasOwnScrolling
       footer={
         lastAddition && (
-          <AdditionFooter addition={lastAddition} onUndo={undoLastAddition} onDone={close} />
+          <AdditionFooter
+            addition={lastAddition}
+            addedItems={addedItems}
+            onUndo={undoLastAddition}
+            onDone={close}
+          />
         )
       }
     >
@@ -71,7 +80,7 @@ export function AddFoodScreen({ route, navigation }: MainScreenProps<'AddFood'>)
       <MethodTab
         destination={destination}
         barcode={barcode}
-        addedFoodIds={new Set(additions.flatMap(({ items }) => items.map((item) => item.foodId)))}
+        addedFoodIds={new Set(addedItems.map((item) => item.foodId))}
         onQuickAdd={(items) => void addWithoutClosing(items)}
         onSelectMethod={selectMethod}
         onHasTextChange={setHasText}

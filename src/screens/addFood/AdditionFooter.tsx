@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText, Button } from '@/components/base';
+import type { FoodItem } from '@/domain/records';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useItemsLabel, type Addition } from '@/hooks/useLogItems';
@@ -10,15 +11,19 @@ import { layout } from '@/theme';
 
 interface AdditionFooterProps {
   addition: Addition;
+  /** The items of all additions since the sheet opened, including `addition`. */
+  addedItems: readonly FoodItem[];
   onUndo: () => void;
   onDone: () => void;
 }
 
-export function AdditionFooter({ addition, onUndo, onDone }: AdditionFooterProps): ReactElement {
+export function AdditionFooter(props: AdditionFooterProps): ReactElement {
+  const { addition, addedItems, onUndo, onDone } = props;
   const { t } = useTranslation();
   const { formatKcal } = useFormatter();
   const isCompact = useIsCompact();
   const message = t('common.added', { name: useItemsLabel()(addition.items) });
+  const kcal = formatKcal(sumNutrition(addedItems).kcal);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [addition, message]);
 
@@ -30,7 +35,7 @@ export function AdditionFooter({ addition, onUndo, onDone }: AdditionFooterProps
         </AppText>
         {!isCompact && (
           <AppText variant="secondary" color="textSecondary">
-            {formatKcal(sumNutrition(addition.items).kcal)}
+            {addedItems.length > addition.items.length ? t('addFood.addedTotal', { kcal }) : kcal}
           </AppText>
         )}
       </View>
