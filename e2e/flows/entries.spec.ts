@@ -159,3 +159,36 @@ test("yesterday's meal leads to the Paywall without a subscription", async ({ pa
 
   await expect(page.getByLabel('Uneto 0 od')).toBeVisible();
 });
+
+test('a double tap on the plus of a search result logs one entry', async ({ page, signIn }) => {
+  await signIn();
+  await getButton(page, 'Dodaj u ručak').click();
+  await getSearchField(page).fill('gibanica');
+
+  await getButton(page, 'Dodaj: Gibanica').dblclick();
+  await getButton(page, 'Gotovo').click();
+
+  await expect(getEntry(page, 'Ručak', 'Gibanica')).toHaveCount(1);
+});
+
+test('the sheet shows the total of several additions', async ({ page, signIn }) => {
+  await signIn();
+  await getButton(page, 'Dodaj u ručak').click();
+  await addSearchResult(page, 'sarma', 'Sarma');
+  await addSearchResult(page, 'gibanica', 'Gibanica');
+
+  const totalText = await page.getByText(/^Ukupno \d/).innerText();
+  await getButton(page, 'Gotovo').click();
+
+  await expect(getMealSection(page, 'Ručak')).toContainText(totalText.replace('Ukupno ', ''));
+});
+
+test('a double tap on delete in Entry Edit offers one undo', async ({ page, signIn }) => {
+  await signIn({ createRecords: createBreakfast(0) });
+  await getEntry(page, 'Doručak', 'Kajgana').click();
+
+  await getButton(page, 'Obriši unos').dblclick();
+
+  await expect(getEntry(page, 'Doručak', 'Kajgana')).toBeHidden();
+  expect(await getButton(page, 'Poništi').count()).toBe(1);
+});

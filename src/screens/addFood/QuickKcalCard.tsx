@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Notice } from '@/components/base';
-import { createQuickItem } from '@/domain/foodItem';
 import { useDestination } from '@/hooks/useDestination';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMainNavigation, type Destination } from '@/navigation/routes';
+import { createNamedQuickItem } from '@/screens/entry/createNamedQuickItem';
 import { SPACING } from '@/theme';
 
 interface QuickKcalCardProps {
@@ -24,9 +24,7 @@ export function QuickKcalCard({ destination, kcal }: QuickKcalCardProps): ReactE
 
   function addKcal(): void {
     const nutrition = { kcal, proteinG: 0, carbsG: 0, fatG: 0 };
-    addAndClose([
-      { ...createQuickItem(t('addFood.quickEntry'), nutrition), inputMethod: 'manual' },
-    ]);
+    addAndClose([{ ...createNamedQuickItem(null, nutrition), inputMethod: 'manual' }]);
   }
 
   return (

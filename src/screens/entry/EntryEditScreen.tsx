@@ -48,6 +48,8 @@ function EntrySheet({ entry, onSubmit, isInvalid, children }: EntrySheetProps): 
   });
 
   function deleteEntry(): void {
+    // After the first tap of a double tap, the sheet is closing.
+    if (!navigation.isFocused()) return;
     deleteRecords({ ids: [entry.id], name });
     navigation.goBack();
   }

@@ -6,16 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormField } from '@/components/base';
 import { MacroFields } from '@/components/food/MacroFields';
-import { createQuickItem } from '@/domain/foodItem';
 import type { FoodItem } from '@/domain/records';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
+import { createNamedQuickItem } from './createNamedQuickItem';
 
 type QuickItemText = Record<'name' | 'kcal' | 'proteinG' | 'carbsG' | 'fatG', string>;
 
 /** The form of an item that has only totals. The name and the macros are optional. */
 export function useQuickItemForm(item: FoodItem): UseFormReturn<QuickItemText, unknown, FoodItem> {
-  const { t } = useTranslation();
   const { formatInput, formatName } = useFormatter();
   const fields = useFieldSchemas();
   const macro = fields.optionalNumber(BOUNDS.quickEntryMacroG).transform((grams) => grams ?? 0);
@@ -29,7 +28,7 @@ export function useQuickItemForm(item: FoodItem): UseFormReturn<QuickItemText, u
       carbsG: macro,
       fatG: macro,
     })
-    .transform(({ name, ...totals }) => createQuickItem(name || t('addFood.quickEntry'), totals));
+    .transform(({ name, ...totals }) => createNamedQuickItem(name, totals));
 
   return useForm({
     resolver: zodResolver(schema),
