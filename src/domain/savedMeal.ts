@@ -53,11 +53,15 @@ export function getServingItems({ items, servings }: MealContent): FoodItem[] {
   return scaleItems(items, 1 / servings);
 }
 
+export function sumItemGrams(items: readonly FoodItem[]): number {
+  return items.reduce((total, item) => total + (item.grams ?? 0), 0);
+}
+
 /** Returns the cooked weight, or the ingredients' weight. Null when an item has no weight. */
 export function getMealGrams({ items, cookedGrams }: MealContent): number | null {
   if (cookedGrams !== null) return cookedGrams;
   if (items.some((item) => item.grams === null)) return null;
-  return items.reduce((total, item) => total + (item.grams ?? 0), 0);
+  return sumItemGrams(items);
 }
 
 export function isItemWithinBounds({ grams, kcal, proteinG, carbsG, fatG }: FoodItem): boolean {

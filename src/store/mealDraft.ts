@@ -7,6 +7,8 @@ export interface MealDraft {
   name: string;
   servings: string;
   cookedGrams: string;
+  /** Cooked weight per gram of ingredients in the source recipe; used while `cookedGrams` is blank. */
+  cookingYield?: number;
   items: FoodItem[];
   /** False until the user changes something; only then is the draft worth keeping. */
   isEdited: boolean;

@@ -5,10 +5,13 @@ import { AppText, Button, Card, IconButton, Notice, Section } from '@/components
 import { FoodRow } from '@/components/food/FoodRow';
 import { getItemAmount } from '@/domain/foodItem';
 import type { FoodItem } from '@/domain/records';
+import { useAccount } from '@/hooks/useAccount';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMainNavigation, type AddFoodMethod } from '@/navigation/routes';
+import { showToast } from '@/store/toastStore';
 import { layout, SPACING } from '@/theme';
 import { IngredientPanel } from './IngredientPanel';
+import { QuickIngredientPanel } from './QuickIngredientPanel';
 
 interface IngredientListProps {
   items: FoodItem[];
@@ -19,12 +22,27 @@ interface IngredientListProps {
 export function IngredientList({ items, error, onChange }: IngredientListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
+  const { drafts } = useAccount();
   const { formatName, formatItemAmount, formatKcal } = useFormatter();
   const [editedItem, setEditedItem] = useState<FoodItem | null>(null);
   const editedAmount = editedItem && getItemAmount(editedItem);
 
   function addIngredient(method: AddFoodMethod): void {
     navigation.push('AddFood', { destination: { kind: 'meal' }, method });
+  }
+
+  function removeItem(item: FoodItem, index: number): void {
+    onChange(items.filter((_, otherIndex) => otherIndex !== index));
+    showToast({
+      message: t('common.deleted', { name: formatName(item) }),
+      onUndo() {
+        // The draft may have changed, or been saved, since the removal.
+        const { meal } = drafts.getState();
+        if (!meal?.isEdited) return;
+        const restoredItems = [...meal.items.slice(0, index), item, ...meal.items.slice(index)];
+        drafts.setState({ meal: { ...meal, items: restoredItems } });
+      },
+    });
   }
 
   function replaceEditedItem(changedItem: FoodItem): void {
@@ -51,7 +69,7 @@ export function IngredientList({ items, error, onChange }: IngredientListProps):
               <IconButton
                 icon="close"
                 label={t('meals.removeIngredient', { name: formatName(item) })}
-                onPress={() => onChange(items.filter((_, otherIndex) => otherIndex !== index))}
+                onPress={() => removeItem(item, index)}
               />
             }
           />
@@ -78,6 +96,13 @@ export function IngredientList({ items, error, onChange }: IngredientListProps):
         <IngredientPanel
           item={editedItem}
           amount={editedAmount}
+          onChange={replaceEditedItem}
+          onClose={() => setEditedItem(null)}
+        />
+      )}
+      {editedItem && !editedAmount && (
+        <QuickIngredientPanel
+          item={editedItem}
           onChange={replaceEditedItem}
           onClose={() => setEditedItem(null)}
         />

@@ -1,8 +1,8 @@
-import { BOUNDS } from '@tanjir/food-core';
+import { BOUNDS, clampToRange } from '@tanjir/food-core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { MealContent } from '@/domain/savedMeal';
+import { sumItemGrams, type MealContent } from '@/domain/savedMeal';
 import { useDraft } from '@/hooks/useDraft';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useLocalMutation } from '@/hooks/useLocalData';
@@ -22,6 +22,12 @@ export interface MealBuilder {
   errors: MealErrors;
   save: () => void;
   isSaving: boolean;
+}
+
+function estimateCookedGrams({ items, cookingYield }: MealDraft): number | null {
+  const rawGrams = sumItemGrams(items);
+  if (!cookingYield || rawGrams === 0) return null;
+  return clampToRange(Math.round(rawGrams * cookingYield), BOUNDS.cookedGrams);
 }
 
 /** The stored draft is the form's state, so that other screens can add ingredients to it. */
@@ -46,7 +52,8 @@ export function useMealBuilder(onSaved: () => void): MealBuilder {
   const content = {
     items: draft.items,
     servings: schema.shape.servings.safeParse(draft.servings).data ?? 1,
-    cookedGrams: schema.shape.cookedGrams.safeParse(draft.cookedGrams).data ?? null,
+    cookedGrams:
+      schema.shape.cookedGrams.safeParse(draft.cookedGrams).data ?? estimateCookedGrams(draft),
   };
 
   const saveMeal = useLocalMutation(({ meals }, name: string) =>

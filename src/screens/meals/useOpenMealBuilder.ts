@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { SavedMeal } from '@/domain/records';
+import { sumItemGrams } from '@/domain/savedMeal';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useEntitlementGate } from '@/navigation/entitlementGate';
@@ -24,13 +25,17 @@ export function useOpenMealBuilder(): (
   return ({ id, createdAt, name = '', servings = 1, cookedGrams, items = [] }, destination) => {
     if (!checkEntitlement()) return;
     const previousDraft = drafts.getState().meal;
+    // A copy of a recipe was never weighed, so its cooked weight follows its ingredients.
+    const rawGrams = sumItemGrams(items);
+    const cookingYield = !id && cookedGrams && rawGrams > 0 ? cookedGrams / rawGrams : undefined;
     drafts.setState({
       meal: {
         ...EMPTY_MEAL_DRAFT,
         savedMeal: id && createdAt ? { id, createdAt } : undefined,
         name,
         servings: String(servings),
-        cookedGrams: cookedGrams ? formatInput(cookedGrams) : '',
+        cookedGrams: cookedGrams && !cookingYield ? formatInput(cookedGrams) : '',
+        cookingYield,
         items,
       },
     });
