@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getSearchField } from '../support/diarySteps';
 import { setFakeStore } from '../support/fakeStore';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
@@ -98,6 +99,18 @@ test.describe('for a subscriber', () => {
     await setFakeStore(page, { subscription: 'expired' });
     await getButton(page, 'Dodaj u ručak').click();
     await expect(page.getByRole('heading', { name: 'Pretplata je istekla' })).toBeVisible();
+  });
+
+  test('renewing returns to the input that the expiry interrupted', async ({ page }) => {
+    await getButton(page, 'Dodaj u ručak').click();
+    await getSearchField(page).fill('350');
+    await setFakeStore(page, { subscription: 'expired' });
+    await getButton(page, /^Dodaj 350/).click();
+
+    await getButton(page, /^Pretplati se|^Probaj 7/).click();
+
+    await getButton(page, /^Dodaj 350/).click();
+    await expect(page.getByLabel('Uneto 350 od')).toBeVisible();
   });
 
   test('logging works 71 hours into a store outage', async ({ page }) => {

@@ -51,7 +51,9 @@ function useCloseWhenEntitled(): void {
     if (targetCount === 0) {
       navigation.replace('Onboarding');
     } else {
-      navigation.popTo('Tabs', { screen: 'Today' });
+      // A sheet between the tabs and the Paywall holds input that the expiry interrupted.
+      if (navigation.getState().index > 1) navigation.goBack();
+      else navigation.popTo('Tabs', { screen: 'Today' });
       showToast({ message: t('paywall.purchased') });
     }
   }, [isFocused, isEntitled, targetCount, navigation, t]);
