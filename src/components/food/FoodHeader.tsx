@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { layout } from '@/theme';
 import { AppText, IllustrationTile } from '../base';
 
+/** At the heading size, a longer name takes more than three lines on a narrow screen. */
+const MAX_HEADING_LENGTH = 40;
+
 interface FoodHeaderProps {
   illustration: string;
   name: string;
@@ -20,7 +23,7 @@ export function FoodHeader({
     <View style={layout.row}>
       <IllustrationTile name={illustration} size={68} />
       <View style={layout.grow}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant={name.length > MAX_HEADING_LENGTH ? 'row' : 'heading'}>
           {name}
         </AppText>
         {description && (

@@ -9,6 +9,9 @@ import { createThemedStyles, layout, RADII, SPACING } from '@/theme';
 /** The ring has a fixed size, so the text in and beside it grows less than other text. */
 const MAX_TEXT_SCALE = 1.15;
 
+/** The length of "9.999"; a longer number touches the ring at the display size. */
+const MAX_DISPLAY_LENGTH = 5;
+
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
   return (
     <View style={[layout.grow, layout.center]}>
@@ -53,7 +56,11 @@ export function EnergyCard({ consumedKcal, targetKcal }: EnergyCardProps): React
           color="onAccent"
           trackColor="onAccentTrack"
         >
-          <AppText variant="display" color="onAccent" maxFontSizeMultiplier={1}>
+          <AppText
+            variant={balance.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+            color="onAccent"
+            maxFontSizeMultiplier={1}
+          >
             {balance}
           </AppText>
           <AppText variant="caption" color="onAccent" maxFontSizeMultiplier={MAX_TEXT_SCALE}>

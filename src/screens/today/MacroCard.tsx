@@ -39,7 +39,11 @@ export function MacroCard({ macro, consumedGrams, targetGrams }: MacroCardProps)
         strokeWidth={6}
         color={macro.name}
       >
-        <AppText variant="row" maxFontSizeMultiplier={1} style={styles.consumed}>
+        <AppText
+          variant={consumedGrams < 1000 ? 'row' : 'label'}
+          maxFontSizeMultiplier={1}
+          style={styles.consumed}
+        >
           {consumed}
         </AppText>
         <AppText
