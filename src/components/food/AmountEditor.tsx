@@ -48,7 +48,9 @@ export function AmountEditor({ input, portions }: AmountEditorProps): ReactEleme
               <Stepper
                 label={t('portion.weight')}
                 text={input.gramsText}
-                caption={t('portion.gramsCaption')}
+                caption={t('portion.gramsCaption', {
+                  count: parseNumberInput(input.gramsText) ?? 0,
+                })}
                 step={GRAMS_STEP}
                 onChangeText={input.setGramsText}
               />

@@ -80,7 +80,7 @@ export function MealAmountFields({ amount }: { amount: MealAmount }): ReactEleme
           text={text}
           caption={
             unit === 'grams'
-              ? t('portion.gramsCaption')
+              ? t('portion.gramsCaption', { count: quantity })
               : t('meals.servingCaption', { count: quantity })
           }
           step={UNIT_STEPS[unit]}
