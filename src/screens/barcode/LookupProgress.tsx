@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText, Button } from '@/components/base';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, layout, RADII, SPACING, useTheme } from '@/theme';
 
 /** A product on the phone is found within the delay, so the cover does not flash. */
@@ -18,13 +19,14 @@ export function LookupProgress({ barcode, onCancel }: LookupProgressProps): Reac
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  useAnnouncement(t('barcode.lookingUp'));
   return (
     <Animated.View
       entering={COVER_ANIMATION}
       style={[StyleSheet.absoluteFill, layout.center, styles.cover]}
     >
       <ActivityIndicator size="large" color={colors.primary} />
-      <View role="status" aria-live="polite">
+      <View role="status">
         <AppText variant="heading" isCentered>
           {t('barcode.lookingUp')}
         </AppText>

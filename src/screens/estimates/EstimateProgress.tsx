@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Card, SkeletonRows } from '@/components/base';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { EstimateKind } from '@/services/api/estimatesApi';
 import { layout } from '@/theme';
 
@@ -13,10 +14,11 @@ interface EstimateProgressProps {
 /** Cancel is here and not in place of the submit button, where a double tap would press it. */
 export function EstimateProgress({ kind, onCancel }: EstimateProgressProps): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(t(`estimates.${kind}.pending`));
   return (
     <Card style={layout.tightStack}>
       <View style={layout.row}>
-        <View role="status" aria-live="polite" style={layout.grow}>
+        <View role="status" style={layout.grow}>
           <AppText variant="section">{t(`estimates.${kind}.pending`)}</AppText>
           <AppText variant="secondary" color="textSecondary">
             {t('estimates.pendingHint')}

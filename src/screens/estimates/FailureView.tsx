@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Card, IllustrationTile, ListGroup, ListRow } from '@/components/base';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { EstimateKind } from '@/services/api/estimatesApi';
 import type { EstimateFailure } from '@/services/estimates/estimateFailure';
 import { layout } from '@/theme';
@@ -35,7 +36,7 @@ export function FailureView(props: FailureViewProps): ReactElement {
   // Text is estimated on the server too, and the meal builder has no Text tab.
   const isTextOffered = kind !== 'text' && failure !== 'offline' && destination.kind === 'diary';
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Card, Chip, IconButton } from '@/components/base';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { playHaptic } from '@/services/device/haptics';
 import { createThemedStyles, layout, RADII, SPACING } from '@/theme';
@@ -58,10 +59,12 @@ export function RemovedRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatName } = useFormatter();
+  const message = t('estimates.review.removed', { name: formatName(row) });
+  useAnnouncement(message);
   return (
-    <View role="status" aria-live="polite" style={[layout.tightRow, styles.removed]}>
+    <View role="status" style={[layout.tightRow, styles.removed]}>
       <AppText variant="secondary" color="textSecondary" numberOfLines={1} style={layout.grow}>
-        {t('estimates.review.removed', { name: formatName(row) })}
+        {message}
       </AppText>
       <Button
         label={t('common.undo')}
