@@ -1,6 +1,7 @@
 import { calculateNutrition, type Food } from '@tanjir/food-core';
 import { v5 as createNameBasedId } from 'uuid';
 import type { Schemas } from '@/services/api/types';
+import { buildFood } from '../testing/itemFactories';
 
 type EstimateItem = Schemas['EstimateItem'];
 type Per100Values = [kcal: number, protein: number, carbs: number, fat: number];
@@ -8,24 +9,9 @@ type Per100Values = [kcal: number, protein: number, carbs: number, fat: number];
 /** The values are test fixtures, and no catalog has a food with one of these IDs. */
 function createFood(name: string, nameLocal: string, values: Per100Values): Food {
   const [kcalPer100, proteinPer100, carbsPer100, fatPer100] = values;
-  return {
-    id: createNameBasedId(name, createNameBasedId.URL),
-    source: 'catalog',
-    name,
-    nameLocal,
-    brand: null,
-    barcode: null,
-    kcalPer100,
-    proteinPer100,
-    carbsPer100,
-    fatPer100,
-    isRecipe: false,
-    portions: [],
-    illustration: 'plate',
-    provenance: null,
-    remoteId: null,
-    updatedAt: '2020-01-01T00:00:00.000Z',
-  };
+  const id = createNameBasedId(name, createNameBasedId.URL);
+  const per100 = { kcalPer100, proteinPer100, carbsPer100, fatPer100 };
+  return buildFood({ id, source: 'catalog', name, nameLocal, ...per100 });
 }
 
 export function createUnknownItem(name: string, grams = 100): EstimateItem {

@@ -1,14 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillFields, pressButton } from './foodSteps';
-
-export async function selectMethod(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
-}
+import { fillFields, pressButton, selectTab } from './appSteps';
 
 /** Opens a tab of Add Food for lunch, from Today. */
 export async function openMethod(name: string) {
   await pressButton('Dodaj u ručak');
-  await selectMethod(name);
+  await selectTab(name);
 }
 
 export async function submitText() {
@@ -25,8 +20,4 @@ export async function capturePhoto() {
 export async function captureLabel() {
   await openMethod('Deklaracija');
   await pressButton('Slikaj');
-}
-
-export function selectYesterday() {
-  fireEvent.press(screen.getByRole('radio', { name: 'Subota, 9. januar' }));
 }

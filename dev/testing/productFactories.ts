@@ -16,7 +16,7 @@ export const BARCODES = {
 export const UNKNOWN_BARCODE = '9521234567899';
 export const REMOTE_BARCODE = '9520000000011';
 
-export function createFoodData(fields: Partial<CustomFoodData> = {}): CustomFoodData {
+function createFoodData(fields: Partial<CustomFoodData> = {}): CustomFoodData {
   const nameLocal = fields.nameLocal ?? 'Probni namaz';
   return {
     name: nameLocal,

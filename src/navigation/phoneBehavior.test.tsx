@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Modal, ScrollView } from 'react-native';
 import { useSettingsStore } from '@/store/settingsStore';
-import { fillFields, pressButton } from '../../dev/testing/foodSteps';
+import { createMealRecord } from '../../dev/sample/sampleMeals';
+import { fillFields, pressButton, selectTab } from '../../dev/testing/appSteps';
 import { buildItem } from '../../dev/testing/itemFactories';
 import { renderApp } from '../../dev/testing/renderApp';
 
@@ -27,18 +28,6 @@ function getTapSettings(element) {
   return [...settings];
 }
 
-function createMealRecord() {
-  const createdAt = '2027-01-01T00:00:00.000Z';
-  const data = {
-    name: 'Ručak od juče',
-    servings: 2,
-    cookedGrams: null,
-    items: [buildItem()],
-    createdAt,
-  };
-  return { type: 'savedMeal', id: '7d0c7a52-6f0e-4c53-9d55-0d6a1a2b3c4d', data };
-}
-
 it("closes one sheet at a time on Android's back button, and then leaves the app", async () => {
   const pressBack = installBackButton();
   await renderApp();
@@ -58,7 +47,7 @@ it("closes one sheet at a time on Android's back button, and then leaves the app
 
 it('passes the first tap to Save in a panel of a tab while the keyboard is open', async () => {
   await renderApp();
-  fireEvent.press(screen.getByRole('tab', { name: 'Napredak' }));
+  await selectTab('Napredak');
   await pressButton('Unesi težinu');
 
   const saveButton = await screen.findByRole('button', { name: 'Sačuvaj' });
@@ -67,9 +56,13 @@ it('passes the first tap to Save in a panel of a tab while the keyboard is open'
 });
 
 it("keeps one window from a meal's menu to its amount, as iOS requires", async () => {
-  await renderApp({ createRecords: () => [createMealRecord()] });
+  await renderApp({
+    createRecords: (userId) => [
+      createMealRecord(userId, { name: 'Ručak od juče', servings: 2, items: [buildItem()] }),
+    ],
+  });
   await pressButton('Dodaj u ručak');
-  fireEvent.press(await screen.findByRole('tab', { name: 'Obroci' }));
+  await selectTab('Obroci');
   await pressButton('Ručak od juče: još opcija');
   const menuWindow = screen.UNSAFE_getByType(Modal).instance;
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillFields, pressButton, renderAtLunchtime } from '../../../dev/testing/foodSteps';
+import { fillFields, pressButton, renderAtLunchtime } from '../../../dev/testing/appSteps';
 import {
   BARCODES,
   createRemoteProduct,

@@ -1,21 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/appSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openForgotPassword() {
   const { server, session } = await renderApp({ user: 'signedOut' });
   fireEvent.changeText(screen.getByLabelText('Imejl'), session.user.email);
-  await press('Zaboravljena lozinka?');
+  await pressButton('Zaboravljena lozinka?');
   return { server, email: session.user.email };
 }
 
 async function submitReset(code) {
   fireEvent.changeText(await screen.findByLabelText('Kod iz imejla'), code);
   fireEvent.changeText(screen.getByLabelText('Nova lozinka'), 'nova lozinka');
-  await press('Sačuvaj i prijavi se');
+  await pressButton('Sačuvaj i prijavi se');
 }
 
 afterEach(() => jest.useRealTimers());
@@ -23,13 +20,13 @@ afterEach(() => jest.useRealTimers());
 it('stays on the form when the code cannot be requested', async () => {
   const { server } = await openForgotPassword();
   server.setNetwork('timeout');
-  await press('Pošalji kod');
+  await pressButton('Pošalji kod');
   expect(await screen.findByText('Nema veze sa internetom')).toBeOnTheScreen();
 });
 
 it('accepts a pasted code with spaces', async () => {
   const { server, email } = await openForgotPassword();
-  await press('Pošalji kod');
+  await pressButton('Pošalji kod');
   await screen.findByLabelText('Kod iz imejla');
   await submitReset(` ${server.getResetCode(email).replace(/\d{4}/, '$& ')} `);
   expect(await screen.findByRole('button', { name: 'Zatvori' })).toBeOnTheScreen();
@@ -40,7 +37,7 @@ it.each([
   ['00000000', /^Kod nije tačan ili je istekao/],
 ])('shows an error at the field for the code %s', async (code, expectedMessage) => {
   await openForgotPassword();
-  await press('Već imam kod');
+  await pressButton('Već imam kod');
   await submitReset(code);
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -48,10 +45,10 @@ it.each([
 it('sends a new code after the waiting period', async () => {
   const { server, email } = await openForgotPassword();
   jest.useFakeTimers();
-  await press('Već imam kod');
+  await pressButton('Već imam kod');
   await screen.findByText(/^Novi kod možete zatražiti za/);
   await act(() => jest.advanceTimersByTimeAsync(30_000));
-  await press('Pošalji novi kod');
+  await pressButton('Pošalji novi kod');
   await screen.findByText('Poslali smo novi kod.');
   expect(server.requests).toEqual([
     { route: 'POST /auth/forgot', body: { email, language: 'sr' } },

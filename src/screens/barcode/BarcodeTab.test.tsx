@@ -1,16 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
-import { fakeCamera, PermissionStatus } from '../../../dev/testing/fakeCamera';
 import {
   detectBarcode,
   fillFields,
+  findHeading,
   logGrams,
   pressButton,
   renderAtLunchtime,
   scanBarcode,
+  selectTab,
+  selectYesterday,
   setAppState,
-} from '../../../dev/testing/foodSteps';
+} from '../../../dev/testing/appSteps';
+import { fakeCamera, PermissionStatus } from '../../../dev/testing/fakeCamera';
 import {
   BARCODES,
   createFoodRecord,
@@ -23,8 +26,6 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => undefined),
 }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => undefined) }));
-
-const findHeading = (name) => screen.findByRole('heading', { name });
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -51,7 +52,7 @@ describe('a hit', () => {
 
   it('is logged on the selected day', async () => {
     const { waitForRecords } = await renderAtLunchtime();
-    fireEvent.press(screen.getByRole('radio', { name: 'Subota, 9. januar' }));
+    await selectYesterday();
     await scanBarcode(BARCODES.yogurt);
     await logGrams('200');
     await waitForRecords('logEntry', [
@@ -96,7 +97,7 @@ describe('a hit', () => {
   it('becomes an ingredient when the meal builder opened the scanner', async () => {
     const { getRecordData } = await renderAtLunchtime();
     await pressButton('Dodaj u ručak');
-    fireEvent.press(await screen.findByRole('tab', { name: 'Obroci' }));
+    await selectTab('Obroci');
     await pressButton('Napravi obrok');
     await pressButton('Skeniraj sastojak');
     await detectBarcode(BARCODES.biscuits);

@@ -1,21 +1,21 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { HttpError } from '../../../dev/server/http';
 import {
   detectBarcode,
   fillFields,
+  findHeading,
   logGrams,
   pressButton,
   renderAtLunchtime,
   scanBarcode,
-} from '../../../dev/testing/foodSteps';
+  selectYesterday,
+} from '../../../dev/testing/appSteps';
 import {
   createFoodRecord,
   createRemoteProduct,
   REMOTE_BARCODE,
   UNKNOWN_BARCODE,
 } from '../../../dev/testing/productFactories';
-
-const findHeading = (name) => screen.findByRole('heading', { name });
 
 describe('a look-up without an answer', () => {
   it.each([
@@ -60,7 +60,7 @@ describe('a look-up without an answer', () => {
 describe('a miss', () => {
   async function scanOnPreviousDay() {
     const app = await renderAtLunchtime();
-    fireEvent.press(screen.getByRole('radio', { name: 'Subota, 9. januar' }));
+    await selectYesterday();
     await scanBarcode(UNKNOWN_BARCODE);
     await findHeading('Proizvod nije pronađen');
     return app;

@@ -1,23 +1,22 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { createApp } from '@/root/createApp';
 import {
-  captureLabel,
-  capturePhoto,
-  openMethod,
-  selectMethod,
-  selectYesterday,
-  submitText,
-} from '../../../dev/testing/estimateSteps';
-import { FAKE_PICTURE, fakeCamera, PermissionStatus } from '../../../dev/testing/fakeCamera';
-import {
   fillFields,
   logGrams,
   pressButton,
   renderAtLunchtime,
   scanBarcode,
-} from '../../../dev/testing/foodSteps';
-
-const UNKNOWN_BARCODE = '4006381333931';
+  selectTab,
+  selectYesterday,
+} from '../../../dev/testing/appSteps';
+import {
+  captureLabel,
+  capturePhoto,
+  openMethod,
+  submitText,
+} from '../../../dev/testing/estimateSteps';
+import { FAKE_PICTURE, fakeCamera, PermissionStatus } from '../../../dev/testing/fakeCamera';
+import { UNKNOWN_BARCODE } from '../../../dev/testing/productFactories';
 
 function restartApp(services) {
   screen.unmount();
@@ -147,7 +146,7 @@ describe('a label', () => {
 
   it('is logged on the selected day', async () => {
     const { server, waitForRecords } = await renderAtLunchtime();
-    selectYesterday();
+    await selectYesterday();
     await captureLabel();
     await saveLabelFood();
     await logGrams('50');
@@ -187,7 +186,7 @@ describe('a label', () => {
     await openMethod('Obroci');
     await pressButton('Napravi obrok');
     await pressButton('Dodaj sastojak');
-    await selectMethod('Deklaracija');
+    await selectTab('Deklaracija');
     await pressButton('Slikaj');
     await saveLabelFood();
     await fillFields({ 'Težina u gramima': '50' });

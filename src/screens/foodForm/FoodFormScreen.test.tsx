@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   fillFields,
   logGrams,
@@ -6,7 +6,8 @@ import {
   renderAtLunchtime,
   scanBarcode,
   selectOption,
-} from '../../../dev/testing/foodSteps';
+  selectTab,
+} from '../../../dev/testing/appSteps';
 import { createFoodRecord, UNKNOWN_BARCODE } from '../../../dev/testing/productFactories';
 
 const MACROS = { Proteini: '10', 'Ugljeni hidrati': '20', Masti: '5' };
@@ -14,7 +15,7 @@ const VALID_FIELDS = { Naziv: 'Namaz', Kalorije: '165', ...MACROS };
 const ZERO_MACROS = { Proteini: '0', 'Ugljeni hidrati': '0', Masti: '0' };
 
 async function openMyFoods() {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Podešavanja' }));
+  await selectTab('Podešavanja');
   await pressButton('Moje namirnice');
 }
 
@@ -175,7 +176,7 @@ describe('liquids', () => {
 
   it('converts values per 100 ml by the weight of 100 ml', async () => {
     const { waitForRecords } = await openNewFood();
-    fireEvent.press(await screen.findByRole('radio', { name: 'Na 100 ml' }));
+    await selectOption('Na 100 ml');
     await fillFields({ Naziv: 'Med', Kalorije: '448', ...ZERO_MACROS, 'Ugljeni hidrati': '112' });
     await fillFields({ 'Težina 100 ml': '140' });
     await pressButton('Sačuvaj');
@@ -216,7 +217,7 @@ describe('My Foods', () => {
     await pressButton('Sačuvaj');
     await screen.findByText(/180.kcal na 100 g/);
     await pressButton('Nazad');
-    fireEvent.press(await screen.findByRole('tab', { name: 'Danas' }));
+    await selectTab('Danas');
 
     await pressButton(/^Probni namaz, .*300.kcal$/);
     await fillFields({ 'Težina u gramima': '100' });

@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { pressButton, setAppState } from '../../../dev/testing/appSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { createFakeBilling } from '../../../dev/billing/fakeBilling';
 import { NEW_USER_EMAIL, SUBSCRIBER_EMAIL } from '../../../dev/testLogins';
@@ -15,10 +16,6 @@ async function renderPaywall(overrides = {}) {
 
 function getSubscriberEntitlement() {
   return createFakeBilling(async () => SUBSCRIBER_EMAIL).getEntitlement();
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 it('shows the saving that follows from the two prices', async () => {
@@ -55,8 +52,6 @@ it('closes on foreground after a purchase made outside the app', async () => {
   AppState.addEventListener.mockClear();
   const billing = await renderPaywall();
   billing.getEntitlement = getSubscriberEntitlement;
-  await act(async () => {
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
-  });
+  setAppState('active');
   expect(await screen.findByText('Pretplata je aktivna')).toBeOnTheScreen();
 });

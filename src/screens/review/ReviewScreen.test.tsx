@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createUnknownItem } from '../../../dev/server/estimateFixtures';
-import { capturePhoto, selectYesterday, submitText } from '../../../dev/testing/estimateSteps';
-import { fillFields, pressButton, renderAtLunchtime } from '../../../dev/testing/foodSteps';
+import {
+  fillFields,
+  findHeading,
+  pressButton,
+  renderAtLunchtime,
+  selectOption,
+  selectYesterday,
+} from '../../../dev/testing/appSteps';
+import { capturePhoto, submitText } from '../../../dev/testing/estimateSteps';
 
 async function openReview(behavior = {}, submit = submitText) {
   const app = await renderAtLunchtime();
@@ -32,7 +39,7 @@ describe('saving', () => {
     ['photo', capturePhoto],
   ])('logs a %s estimate on the selected day', async (inputMethod, submit) => {
     const { server, waitForRecords } = await renderAtLunchtime();
-    selectYesterday();
+    await selectYesterday();
     await submit();
     await pressButton('Sačuvaj');
     const [{ id: estimateId }] = server.getEstimates();
@@ -51,7 +58,7 @@ describe('saving', () => {
   it('uses the slot chosen in Review', async () => {
     const { waitForRecords } = await openReview();
     await pressButton('Ručak, promeni obrok');
-    fireEvent.press(screen.getByRole('radio', { name: 'Večera' }));
+    await selectOption('Večera');
     await pressButton('Sačuvaj');
     await waitForRecords('logEntry', Array(3).fill({ slot: 'dinner' }));
   });
@@ -138,7 +145,8 @@ describe('an unknown food', () => {
   it('is resolved through search', async () => {
     const { waitForRecords } = await openReview(behavior);
     await pressButton('Pretraži');
-    fireEvent.press(await screen.findByText('Ćevapi'));
+    await findHeading('Jela i namirnice');
+    fireEvent.press(screen.getAllByText('Ćevapi')[0]);
     await pressButton('Sačuvaj');
     await waitForRecords('logEntry', [{ nameLocal: 'Ćevapi', grams: 220 }]);
   });

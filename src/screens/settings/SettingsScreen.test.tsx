@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createCatalogItem } from '../../../dev/sample/sampleCatalog';
 import { createEntryRecords } from '../../../dev/sample/sampleRecords';
+import { pressButton, selectOption, selectTab } from '../../../dev/testing/appSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 function createRecords(userId, today) {
@@ -10,13 +11,9 @@ function createRecords(userId, today) {
   ];
 }
 
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function renderSettings(options = {}) {
   const app = await renderApp({ createRecords, ...options });
-  await press('Podešavanja', 'tab');
+  await selectTab('Podešavanja');
   return app;
 }
 
@@ -29,31 +26,31 @@ it.each([
   'Politika privatnosti',
 ])('opens %s without a subscription', async (label) => {
   await renderApp({ user: 'unsubscribed', createRecords });
-  await press('Zatvori');
-  await press('Podešavanja', 'tab');
-  await press(new RegExp(label));
+  await pressButton('Zatvori');
+  await selectTab('Podešavanja');
+  await pressButton(new RegExp(label));
   expect(await screen.findByRole('button', { name: 'Nazad' })).toBeOnTheScreen();
 });
 
 it('shows the weight in the chosen units', async () => {
   await renderSettings();
-  await press(/Jedinice/);
-  await press(/Imperijalne/, 'radio');
+  await pressButton(/Jedinice/);
+  await selectOption(/Imperijalne/);
   expect(await screen.findByText('176,4 lb')).toBeOnTheScreen();
 });
 
 it('switches the language at once', async () => {
   await renderSettings();
-  await press(/Jezik/);
-  await press('English', 'radio');
+  await pressButton(/Jezik/);
+  await selectOption('English');
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
 });
 
 it('exports in the chosen number format', async () => {
   const { services, today } = await renderSettings();
-  await press(/Izvezi dnevnik/);
-  await press('Engleski (12.5)', 'radio');
-  await press('Podeli CSV');
+  await pressButton(/Izvezi dnevnik/);
+  await selectOption('Engleski (12.5)');
+  await pressButton('Podeli CSV');
   await waitFor(() =>
     expect(services.csvSharing.shareFile).toHaveBeenCalledWith(
       `tanjir-dnevnik-${today}.csv`,
@@ -65,33 +62,33 @@ it('exports in the chosen number format', async () => {
 it('explains a failed export', async () => {
   const { services } = await renderSettings();
   services.csvSharing.shareFile.mockRejectedValue(new Error('disk full'));
-  await press(/Izvezi dnevnik/);
-  await press('Podeli CSV');
+  await pressButton(/Izvezi dnevnik/);
+  await pressButton('Podeli CSV');
   expect(await screen.findByText(/^Izvoz nije uspeo/)).toBeOnTheScreen();
 });
 
 it('signs out without a question when everything is synced', async () => {
   await renderSettings();
-  await press('Odjavi se');
+  await pressButton('Odjavi se');
   expect(await screen.findByRole('button', { name: 'Prijavi se' })).toBeOnTheScreen();
 });
 
 it('warns before a sign-out would lose a change', async () => {
   const { server } = await renderApp({ createRecords });
   server.setNetwork('offline');
-  await press('Ručak: još opcija');
-  await press('Obriši sve stavke');
-  await press('Podešavanja', 'tab');
-  await press('Odjavi se');
+  await pressButton('Ručak: još opcija');
+  await pressButton('Obriši sve stavke');
+  await selectTab('Podešavanja');
+  await pressButton('Odjavi se');
   expect(await screen.findByText(/^1 izmena postoji samo na ovom telefonu/)).toBeOnTheScreen();
 });
 
 it('explains that an account cannot be deleted offline', async () => {
   const { server } = await renderSettings();
   server.setNetwork('offline');
-  await press('Obriši nalog');
+  await pressButton('Obriši nalog');
   await screen.findByText(/ne otkazuje pretplatu/);
-  await press('Obriši nalog');
-  await press('Trajno obriši');
+  await pressButton('Obriši nalog');
+  await pressButton('Trajno obriši');
   expect(await screen.findByText(/brisanje nije potvrđeno/)).toBeOnTheScreen();
 });

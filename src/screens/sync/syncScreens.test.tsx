@@ -1,14 +1,10 @@
 import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { createCatalogItem } from '../../../dev/sample/sampleCatalog';
 import { createEntryRecords } from '../../../dev/sample/sampleRecords';
+import { pressButton, setAppState } from '../../../dev/testing/appSteps';
 import { TEST_PASSWORD } from '../../../dev/testLogins';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function fillCredentials(email) {
   fireEvent.changeText(screen.getByLabelText('Imejl'), email);
@@ -21,10 +17,10 @@ describe('RestoreScreen', () => {
   it('is skipped for a new account, even when sync is unreachable', async () => {
     const { server } = await renderApp({ user: 'signedOut' });
     server.setNetwork('offline', 'POST /sync');
-    await press('Napravi nalog');
+    await pressButton('Napravi nalog');
     await screen.findByText('Novi nalog');
     fillCredentials('ana@example.com');
-    await press('Napravi nalog');
+    await pressButton('Napravi nalog');
     expect(await screen.findByRole('button', { name: 'Zatvori' })).toBeOnTheScreen();
     expect(screen.queryByRole('progressbar', { name: 'Preuzimamo vaš dnevnik' })).toBeNull();
   });
@@ -33,7 +29,7 @@ describe('RestoreScreen', () => {
     const { server, session } = await renderApp({ user: 'signedOut' });
     server.setNetwork('offline', 'POST /sync');
     fillCredentials(session.user.email);
-    await press('Prijavi se');
+    await pressButton('Prijavi se');
     const retryButton = await screen.findByRole('button', { name: 'Pokušaj ponovo' });
     server.setNetwork('online');
     fireEvent.press(retryButton);
@@ -52,8 +48,7 @@ describe("another phone's entry", () => {
 
   it('appears when the app returns to the foreground', async () => {
     await renderWithRemoteEntry();
-    const calls = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-    await act(async () => calls.forEach(([, listener]) => listener('active')));
+    setAppState('active');
     expect(await screen.findByText('Ćevapi')).toBeOnTheScreen();
   });
 
@@ -72,18 +67,18 @@ describe('a rejected entry', () => {
   async function openRejectedEntry() {
     const app = await renderApp();
     app.server.rejectMutations(({ data }) => data?.nameLocal === 'Ćevapi');
-    await press('Dodaj u ručak');
+    await pressButton('Dodaj u ručak');
     fireEvent.changeText(await screen.findByLabelText('Pretraga hrane'), 'cevapi');
-    await press('Dodaj: Ćevapi');
-    await press('Gotovo');
-    await press('Neke izmene nisu poslate. 1 izmena nije prihvaćena');
+    await pressButton('Dodaj: Ćevapi');
+    await pressButton('Gotovo');
+    await pressButton('Neke izmene nisu poslate. 1 izmena nije prihvaćena');
     return app;
   }
 
   it('can be sent again', async () => {
     const { server, session } = await openRejectedEntry();
     server.rejectMutations(() => false);
-    await press('Pošalji ponovo');
+    await pressButton('Pošalji ponovo');
     await waitFor(() =>
       expect(server.getRecords(session.user.id).map(({ type }) => type)).toContain('logEntry'),
     );
@@ -91,8 +86,8 @@ describe('a rejected entry', () => {
 
   it('can be discarded after a confirmation', async () => {
     await openRejectedEntry();
-    await press('Odbaci');
-    await press('Odbaci izmenu');
+    await pressButton('Odbaci');
+    await pressButton('Odbaci izmenu');
     expect(await screen.findByText('Sve je sačuvano na nalogu')).toBeOnTheScreen();
   });
 });

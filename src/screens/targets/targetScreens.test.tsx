@@ -5,7 +5,7 @@ import {
   renderAtLunchtime,
   selectOption,
   selectTab,
-} from '../../../dev/testing/foodSteps';
+} from '../../../dev/testing/appSteps';
 
 const PROFILE = { sex: 'm', birthYear: 1990, heightCm: 182, goal: 'keep', activity: 'light' };
 const WEIGHT = { date: '2027-01-03', kg: 80 };

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createEntryRecords } from '../../../dev/sample/sampleRecords';
+import { setAppState } from '../../../dev/testing/appSteps';
 import { buildItem } from '../../../dev/testing/itemFactories';
 import { createMemoryDatabaseFiles, renderApp } from '../../../dev/testing/renderApp';
 
@@ -31,9 +31,7 @@ it('shows the new, empty day when the app resumes offline after midnight', async
 
   server.setNetwork('offline');
   now = new Date(2027, 0, 11, 7, 0);
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
+  setAppState('active');
 
   expect(screen.getByText('Ponedeljak, 11. januar')).toBeOnTheScreen();
   expect(await screen.findByText('Dodajte prvi obrok')).toBeOnTheScreen();

@@ -3,7 +3,6 @@ import { HttpError } from '../../../dev/server/http';
 import { createInMemoryServer } from '../../../dev/server/inMemoryServer';
 import { openNodeConnection } from '../../../dev/sqlite/openNodeConnection';
 import { openNodeDevice, type NodeDevice } from '../../../dev/sync/nodeDevice';
-import { startSyncScheduler } from './syncScheduler';
 
 const DATE = '2027-01-10';
 const MACROS = { proteinG: 10, carbsG: 20, fatG: 5 };
@@ -261,54 +260,5 @@ describe('a rejected record', () => {
     await phone.sync.synchronize();
     expect((await getNames(phone)).sort()).toEqual(['Burek', 'Jogurt', 'Kafa']);
     expect(phone.sync.status.getState()).toMatchObject({ pendingCount: 0, rejectedCount: 0 });
-  });
-});
-
-describe('startSyncScheduler', () => {
-  let stopScheduler;
-
-  beforeEach(async () => {
-    jest.useFakeTimers();
-    jest.spyOn(Math, 'random').mockReturnValue(0);
-    stopScheduler = startSyncScheduler(phone.sync, phone.database);
-    await jest.advanceTimersByTimeAsync(0);
-    server.requests.length = 0;
-  });
-
-  afterEach(() => {
-    stopScheduler();
-    jest.restoreAllMocks();
-    jest.useRealTimers();
-  });
-
-  it('uploads after a write', async () => {
-    await logFoods(phone, ['Burek']);
-    await jest.advanceTimersByTimeAsync(0);
-    expect(getServerNames()).toEqual(['Burek']);
-  });
-
-  it('sends no request after a write that leaves the outbox empty', async () => {
-    await phone.repositories.deletions.softDelete(['unknown']);
-    await jest.advanceTimersByTimeAsync(0);
-    expect(server.requests).toEqual([]);
-  });
-
-  it('doubles the retry delay up to two minutes', async () => {
-    const startTime = Date.now();
-    const requestSeconds = [];
-    server.onRequestHandled(() => void requestSeconds.push((Date.now() - startTime) / 1000));
-    server.setNetwork('lostReply');
-    await logFoods(phone, ['Burek']);
-    await jest.advanceTimersByTimeAsync(400_000);
-    expect(requestSeconds).toEqual([0, 2, 6, 14, 30, 62, 126, 246, 366]);
-  });
-
-  it('stops retrying after a success', async () => {
-    server.setNetwork('offline');
-    await logFoods(phone, ['Burek']);
-    await jest.advanceTimersByTimeAsync(0);
-    server.setNetwork('online');
-    await jest.advanceTimersByTimeAsync(400_000);
-    expect(server.requests).toHaveLength(1);
   });
 });

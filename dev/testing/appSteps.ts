@@ -26,8 +26,9 @@ export async function renderAtLunchtime(options: RenderAppOptions = {}) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons[buttons.length - 1]);
+  await screen.findAllByRole('button', { name });
+  // The await flushes pending renders, which can replace the buttons that it found.
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 }
 
 export async function selectTab(name: string) {
@@ -36,6 +37,11 @@ export async function selectTab(name: string) {
 
 export async function selectOption(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+/** Selects 9 January on Today, the day before that of `renderAtLunchtime`. */
+export function selectYesterday() {
+  return selectOption('Subota, 9. januar');
 }
 
 export function findHeading(name: string) {
