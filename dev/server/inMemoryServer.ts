@@ -42,7 +42,7 @@ async function failRequest(
   throw new AxiosError(`Request failed: networkState=${state}`, code, config);
 }
 
-/** Answers the auth, account and sync routes through an axios adapter, without a socket. */
+/** Answers the app's requests through an axios adapter, without a socket. */
 export function createInMemoryServer(): InMemoryServer {
   const routes: Route[] = [];
   const requests: ReceivedRequest[] = [];
