@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { TEST_PASSWORD } from '../../dev/testLogins';
+import { signUp } from '../support/accountSteps';
 import { setFakeStore } from '../support/fakeStore';
-import { createEmail, expect, test } from '../support/fixtures';
-import { getButton, getEnergySummary, getField } from '../support/locators';
+import { expect, test } from '../support/fixtures';
+import { getButton, getEnergySummary } from '../support/locators';
 
 async function expectLocalizedPrices(page: Page) {
   await expect(page.getByRole('radio', { name: /^Godišnje/ })).toContainText('3.590 RSD');
@@ -12,11 +12,7 @@ async function expectLocalizedPrices(page: Page) {
 test('acceptance 1: the Paywall shows localized prices, and a trial only when eligible', async ({
   page,
 }) => {
-  await page.goto('/');
-  await getButton(page, 'Napravi nalog').click();
-  await getField(page, 'Imejl').fill(createEmail());
-  await getField(page, 'Lozinka').fill(TEST_PASSWORD);
-  await getButton(page, 'Napravi nalog').click();
+  await signUp(page);
 
   await expectLocalizedPrices(page);
   await expect(getButton(page, 'Probaj 7 dana besplatno')).toBeVisible();

@@ -1,16 +1,12 @@
-import { TEST_PASSWORD } from '../../dev/testLogins';
+import { signUp } from '../support/accountSteps';
 import { getEntry, getSearchField } from '../support/diarySteps';
-import { createEmail, expect, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { getButton, getField } from '../support/locators';
 
 test('a new user signs up, subscribes, logs ćevapi and finds them after a restart', async ({
   page,
 }) => {
-  await page.goto('/');
-  await getButton(page, 'Napravi nalog').click();
-  await getField(page, 'Imejl').fill(createEmail());
-  await getField(page, 'Lozinka').fill(TEST_PASSWORD);
-  await getButton(page, 'Napravi nalog').click();
+  await signUp(page);
   await getButton(page, 'Probaj 7 dana besplatno').click();
   await page.getByRole('radio', { name: 'Ženski' }).click();
   await getField(page, 'Godina rođenja').fill('1994');

@@ -5,6 +5,7 @@ import {
   createRemoteProduct,
   UNKNOWN_BARCODE,
 } from '../../dev/testing/productFactories';
+import { getRow, openSettings } from '../support/accountSteps';
 import { test } from '../support/fakeCamera';
 import { createDefaultRecords, expect } from '../support/fixtures';
 import { getButton, getField } from '../support/locators';
@@ -13,8 +14,6 @@ import { describeVariants } from './variants';
 const IN_STORE_BARCODE = '2812345002506';
 
 describeVariants(({ t, capture }) => {
-  const getAction = (page: Page, label: string) => getButton(page, new RegExp(`^${label}`));
-
   async function typeBarcode(page: Page, code: string) {
     await getButton(page, t('barcode.typeCode')).click();
     await getField(page, t('barcode.codeLabel')).fill(code);
@@ -79,7 +78,7 @@ describeVariants(({ t, capture }) => {
     await capture(page, 'barcode-looking-up');
     await page.getByText(t('barcode.failures.timeout.title')).waitFor();
     await capture(page, 'barcode-timeout');
-    await getAction(page, t('barcode.chooseSimilar')).click();
+    await getRow(page, t('barcode.chooseSimilar')).click();
     await getField(page, t('addFood.searchLabel')).fill('jogurt');
     await capture(page, 'barcode-similar-food');
   });
@@ -142,9 +141,9 @@ describeVariants(({ t, capture }) => {
       }),
     ];
     await signIn({ createRecords: (...args) => [...createDefaultRecords(...args), ...foods] });
-    await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
-    await getAction(page, t('foodForm.list.title')).click();
-    const deleteButtons = getAction(page, t('foodForm.list.delete', { name: '' }));
+    await openSettings(page, t);
+    await getRow(page, t('foodForm.list.title')).click();
+    const deleteButtons = getRow(page, t('foodForm.list.delete', { name: '' }));
     await expect(deleteButtons).toHaveCount(2);
     await capture(page, 'my-foods');
     await deleteButtons.first().click();

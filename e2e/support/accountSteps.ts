@@ -1,10 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { i18n } from '@/i18n';
 import { getCatalogFood } from '../../dev/sample/sampleCatalog';
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { getButton, getField } from './locators';
-
-const translateToSerbian = i18n.getFixedT('sr');
+import { createEmail } from './fixtures';
+import { getButton, getField, translateToSerbian } from './locators';
 
 /** A settings row, whose accessible name continues with its description or value. */
 export function getRow(page: Page, label: string) {
@@ -19,6 +17,15 @@ export async function submitSignIn(page: Page, email: string, password = TEST_PA
   await getField(page, 'Imejl').fill(email);
   await getField(page, 'Lozinka').fill(password);
   await getButton(page, 'Prijavi se').click();
+}
+
+/** Opens the app signed out, and creates an account without a subscription. */
+export async function signUp(page: Page) {
+  await page.goto('/');
+  await getButton(page, 'Napravi nalog').click();
+  await getField(page, 'Imejl').fill(createEmail());
+  await getField(page, 'Lozinka').fill(TEST_PASSWORD);
+  await getButton(page, 'Napravi nalog').click();
 }
 
 /** Logs the usual portion of ćevapi for lunch, and returns to Today. */

@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { i18n } from '@/i18n';
 import type { Estimate } from '@/services/api/estimatesApi';
-import { getButton, getField } from './locators';
-
-const translateToSerbian = i18n.getFixedT('sr');
+import { getButton, getField, translateToSerbian } from './locators';
 
 /** Reads 398 kcal, 7.4 g protein, 63 g carbohydrate and 13 g fat per 100 g. */
 export const LABEL_PATH = 'server/src/estimates/label/fixtures/latin-portion-first.jpg';

@@ -29,7 +29,7 @@ export function createDefaultRecords(userId: string, today: string) {
 }
 
 /** Creates an account on the server, and opens the app signed in to it. */
-export async function openSignedIn(page: Page, options: SignInOptions = {}) {
+async function openSignedIn(page: Page, options: SignInOptions = {}) {
   const { isSubscribed = true, createRecords = createDefaultRecords } = options;
   const session = await ensureAccount(API_URL, createEmail({ isSubscribed }));
   await uploadRecords(API_URL, session, createRecords(session.user.id, getToday()));

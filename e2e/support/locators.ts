@@ -1,4 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
+import { i18n } from '@/i18n';
+
+export const translateToSerbian = i18n.getFixedT('sr');
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
