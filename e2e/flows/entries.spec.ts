@@ -192,3 +192,27 @@ test('a double tap on delete in Entry Edit offers one undo', async ({ page, sign
   await expect(getEntry(page, 'Doručak', 'Kajgana')).toBeHidden();
   expect(await getButton(page, 'Poništi').count()).toBe(1);
 });
+
+test('a slot chosen in the Portion Picker stays chosen in Search', async ({ page, signIn }) => {
+  await signIn();
+  await openPortionPicker(page);
+  await getButton(page, 'Ručak, promeni obrok').last().click();
+  await page.getByRole('radio', { name: 'Večera' }).click();
+
+  await getButton(page, 'Nazad').click();
+  await addSearchResult(page, 'sarma', 'Sarma');
+  await getButton(page, 'Gotovo').click();
+
+  await expect(getEntry(page, 'Večera', 'Sarma')).toBeVisible();
+});
+
+test('copying to another day scrolls to the heading of that day', async ({ page, signIn }) => {
+  await page.setViewportSize({ width: 360, height: 400 });
+  await signIn({ createRecords: createBreakfast(0) });
+  await getButton(page, 'Doručak: još opcija').click();
+  await getButton(page, 'Kopiraj u drugi dan ili obrok').click();
+
+  await getButton(page, 'Kopiraj').click();
+
+  await expect(page.getByRole('heading', { name: 'Sutra' })).toBeInViewport();
+});

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, SPACING } from '@/theme';
@@ -8,14 +8,24 @@ import { AppText } from './AppText';
 /** The height of the floating tab bar with its margins, above the bottom inset. */
 export const TAB_BAR_CLEARANCE = 92;
 
+interface TabScreenProps {
+  title?: string;
+  /** Identifies the content; a change scrolls to the top. */
+  contentKey?: string;
+}
+
 /** The scrolling body of a tab, clear of the status bar and the floating tab bar. */
 export function TabScreen({
   title,
+  contentKey,
   children,
-}: PropsWithChildren<{ title?: string }>): ReactElement {
+}: PropsWithChildren<TabScreenProps>): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
 
   return (
     <View style={[layout.fill, { paddingTop: top }]}>

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { SLOTS, type Slot } from '@tanjir/food-core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,14 @@ export function DestinationTitle({ destination }: DestinationTitleProps): ReactE
   const { formatRelativeDate } = useFormatter();
   const today = useDayStore((state) => state.today);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  /** Also updates the sheets below this one, so that going back keeps the chosen slot. */
+  function changeDestination(nextDestination: Destination): void {
+    const action = CommonActions.setParams({ destination: nextDestination });
+    for (const { key, params } of navigation.getState().routes) {
+      if (params && 'destination' in params) navigation.dispatch({ ...action, source: key });
+    }
+  }
 
   if (destination.kind === 'meal') {
     return (
@@ -57,7 +66,7 @@ export function DestinationTitle({ destination }: DestinationTitleProps): ReactE
             label: t(`common.slots.${slot}`),
             leading: <IllustrationTile name={SLOT_ILLUSTRATIONS[slot]} size={38} />,
             isSelected: slot === destination.slot,
-            onPress: () => navigation.setParams({ destination: { ...destination, slot } }),
+            onPress: () => changeDestination({ ...destination, slot }),
           }))}
         />
       )}

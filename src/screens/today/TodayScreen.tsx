@@ -53,11 +53,12 @@ function DayContent({ date, entries, previousEntries, target }: DayContentProps)
 }
 
 export function TodayScreen(): ReactElement {
-  const day = useDay(useDayStore((state) => state.selectedDate));
+  const selectedDate = useDayStore((state) => state.selectedDate);
+  const day = useDay(selectedDate);
   const targets = useTargets();
 
   return (
-    <TabScreen>
+    <TabScreen contentKey={selectedDate}>
       <DayHeader />
       <WeekStrip targets={targets ?? []} />
       {day && targets ? (
