@@ -49,7 +49,7 @@ export function PortionPickerScreen({ route }: MainScreenProps<'PortionPicker'>)
       >
         <FavoriteButton foodId={food.id} />
       </FoodHeader>
-      <NutritionCard nutrition={item} note={remainingNote} />
+      <NutritionCard nutrition={item} note={item ? remainingNote : undefined} />
       <AmountEditor input={input} portions={food.portions} />
       {food.isRecipe && <RecipeCard food={food} destination={destination} />}
       <SourceNote food={food} />

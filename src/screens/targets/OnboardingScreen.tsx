@@ -29,6 +29,7 @@ function OnboardingSteps({ storedBody }: { storedBody: Partial<Body> }): ReactEl
     const hasNewWeight = body.weightKg !== storedBody.weightKg;
     return (
       <TargetEditor
+        headerAction={<Badge label={t('onboarding.step', { step: 2 })} />}
         initialTarget={suggestTarget(body.profile, body.weightKg, currentYear)}
         note={t('onboarding.suggestionNote')}
         body={hasNewWeight ? body : { profile: body.profile }}

@@ -20,6 +20,7 @@ import { TargetPreview } from './TargetPreview';
 const KCAL_MISMATCH_TOLERANCE = 50;
 
 interface TargetEditorProps {
+  headerAction?: ReactElement;
   initialTarget: Nutrition;
   note: string;
   /** Saved together with the target. */
@@ -72,6 +73,7 @@ export function TargetEditor(props: TargetEditorProps): ReactElement {
 
   return (
     <Screen
+      headerAction={props.headerAction}
       title={t('onboarding.targetsTitle')}
       footer={
         <Button
