@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '@/domain/localDate';
 import { openNodeRepositories } from '../../dev/sqlite/openNodeRepositories';
 import { buildItem } from '../../dev/testing/itemFactories';

@@ -1,10 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { getCatalogFood } from '../../../dev/sample/sampleCatalog';
+import { pressButton } from '../../../dev/testing/appSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function enterSearchText(text) {
   fireEvent.changeText(await screen.findByLabelText('Pretraga hrane'), text);

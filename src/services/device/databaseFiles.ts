@@ -18,7 +18,7 @@ function wrapDatabase(database: SQLiteDatabase): SqlConnection {
       const statement = await database.prepareAsync(sql);
       try {
         const result = await statement.executeForRawResultAsync(parameters);
-        return (await result.getAllAsync()) as unknown[][];
+        return await result.getAllAsync();
       } finally {
         await statement.finalizeAsync();
       }
