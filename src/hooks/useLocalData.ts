@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import type { Repositories } from '@/database/repositories';
 import { showToast } from '@/store/toastStore';
 import { useAccount } from './useAccount';
+import { useRuntime } from './useRuntime';
 
 const LIVE_QUERY_PREFIX = 'live';
 
@@ -58,9 +59,13 @@ export function useLocalMutation<Input = void, Result = void>(
 ): UseMutationResult<Result, Error, Input> {
   const { t } = useTranslation();
   const { repositories } = useAccount();
+  const { crashReporter } = useRuntime();
   return useMutation({
     mutationFn: (input: Input) => write(repositories, input),
     onSuccess,
-    onError: () => showToast({ message: t('common.errors.saveFailed'), tone: 'error' }),
+    onError(error) {
+      crashReporter?.reportError(error);
+      showToast({ message: t('common.errors.saveFailed'), tone: 'error' });
+    },
   });
 }
