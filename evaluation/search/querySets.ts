@@ -8,7 +8,7 @@ export interface LabeledQuery {
   acceptableNames: string[];
 }
 
-export const QUERY_SET_NAMES = ['tuning', 'held-out', 'fresh', 'regional'] as const;
+export const QUERY_SET_NAMES = ['tuning', 'held-out', 'fresh', 'regional', 'everyday'] as const;
 
 const PRODUCT_PREFIX = 'product:';
 
