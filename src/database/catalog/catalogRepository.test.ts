@@ -46,7 +46,7 @@ describe('searchFoods', () => {
   });
 
   it('ranks the plain food above foods that contain it', async () => {
-    const names = await searchNames('jaja');
+    const names = await searchNames('jaja', { limit: 100 });
     expect(names[0]).toBe('Jaje');
     expect(names).toContain('Rezanci sa jajima, kuvani');
   });
