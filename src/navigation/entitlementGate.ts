@@ -2,6 +2,7 @@ import type { Slot } from '@tanjir/food-core';
 import { getSlotAt, type LocalDate } from '@/domain/localDate';
 import { useRuntime } from '@/hooks/useRuntime';
 import { isEntitled } from '@/store/entitlementStore';
+import { expireToasts } from '@/store/toastStore';
 import { useMainNavigation, type AddFoodMethod } from './routes';
 
 /** Returns the check that every logging path passes. It opens the Paywall when it fails. */
@@ -24,6 +25,8 @@ export function useOpenAddFood(): (
   const checkEntitlement = useEntitlementGate();
   return ({ date, slot = getSlotAt(getCurrentTime()) }, method = 'search') => {
     if (!checkEntitlement()) return;
+    // A toast about the previous entry would cover the sheet's controls.
+    expireToasts();
     navigation.navigate('AddFood', { destination: { kind: 'diary', date, slot }, method });
   };
 }

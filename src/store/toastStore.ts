@@ -20,27 +20,37 @@ export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }))
 
 let nextToastId = 0;
 
-function removeToast(id: number): void {
-  useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+function removeToast(toast: Toast): void {
+  clearTimeout(toast.timer);
+  useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((other) => other !== toast) }));
+}
+
+function expireToast(toast: Toast): void {
+  removeToast(toast);
+  toast.onExpire?.();
 }
 
 export function showToast(request: ToastRequest): void {
   const id = nextToastId++;
-  const timer = setTimeout(() => {
-    removeToast(id);
-    request.onExpire?.();
-  }, TOAST_DURATION_MS);
-  useToastStore.setState(({ toasts }) => ({ toasts: [...toasts, { ...request, id, timer }] }));
+  const toast: Toast = {
+    ...request,
+    id,
+    timer: setTimeout(() => expireToast(toast), TOAST_DURATION_MS),
+  };
+  useToastStore.setState(({ toasts }) => ({ toasts: [...toasts, toast] }));
 }
 
 export function undoToast(toast: Toast): void {
-  clearTimeout(toast.timer);
-  removeToast(toast.id);
+  removeToast(toast);
   toast.onUndo?.();
+}
+
+/** Ends every toast early, as if it had timed out. */
+export function expireToasts(): void {
+  useToastStore.getState().toasts.forEach(expireToast);
 }
 
 /** Removes every toast without running its callbacks, which belong to the closing account. */
 export function clearToasts(): void {
-  useToastStore.getState().toasts.forEach((toast) => clearTimeout(toast.timer));
-  useToastStore.setState({ toasts: [] });
+  useToastStore.getState().toasts.forEach(removeToast);
 }

@@ -1,4 +1,4 @@
-import { parseFoodQuery, type Amount, type Food } from '@tanjir/food-core';
+import { parseFoodQuery, resolveAmount, type Amount, type Food } from '@tanjir/food-core';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, SectionList, StyleSheet } from 'react-native';
@@ -7,7 +7,7 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLocalMutation } from '@/hooks/useLocalData';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { SPACING } from '@/theme';
-import { AppText, SkeletonRows } from '../base';
+import { AppText, Notice, SkeletonRows } from '../base';
 import type { FoodAmountHandler } from '../food/FoodAmountRow';
 import { RemoteStatus } from './RemoteStatus';
 import { SearchResultRow } from './SearchResultRow';
@@ -45,6 +45,8 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
   const resultText = results?.text ?? '';
   const query = useMemo(() => parseFoodQuery(resultText), [resultText]);
   const hasSectionTitles = !(isCompact && results);
+  const firstFood = sections?.[0]?.foods[0];
+  const isAmountUnusable = query.amount && firstFood && !resolveAmount(query.amount, firstFood);
   const listRef = useRef<SectionList<Food, FoodSection>>(null);
 
   useEffect(() => {
@@ -93,7 +95,12 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
           </AppText>
         ) : null
       }
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {isAmountUnusable && <Notice tone="warning" message={t('addFood.amountNotApplied')} />}
+        </>
+      }
       ListEmptyComponent={isComplete ? emptyState : <SkeletonRows rowCount={4} />}
       ListFooterComponent={
         <>

@@ -71,3 +71,9 @@ it('refuses a quick entry above 5,000 kcal', async () => {
 
   expect(await screen.findByText(/najviše 5\.000/)).toBeOnTheScreen();
 });
+
+it('says so when a typed amount is above the limit', async () => {
+  fireEvent.changeText(await openSearch(), '6 kg jabuka');
+
+  expect(await screen.findByText(/^Upisana količina nije primenjena/)).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import { getPossibleStems, type Stemmer } from '../text/stemming.ts';
  */
 const SYNONYM_GROUPS = `
   hleb kruh leb lebac; supa juha; čorba juha; paradajz rajčica pomidor domat; krompir krumpir kompir;
-  pirinač riža oriz; pasulj grah grav; šargarepa mrkva morkov; pavlaka vrhnje; kupus zelje zelka;
+  pirinač riža oriz; pasulj grah; šargarepa mrkva morkov; pavlaka vrhnje; kupus zelje zelka;
   spanać špinat; cvekla cikla; karfiol cvetača; praziluk poriluk; boranija mahune buranija;
   pomorandža naranča narandža; kajsija marelica; sočivo leća; leblebija slanutak naut;
   pečurke gljive šampinjoni; tikva bundeva buča; patlidžan patliđan melancana; susam sezam;
