@@ -1,7 +1,7 @@
 import { parseFoodQuery, resolveAmount, type Amount, type Food } from '@tanjir/food-core';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, SectionList, StyleSheet } from 'react-native';
+import { Keyboard, SectionList, StyleSheet, View } from 'react-native';
 import type { FoodHistory } from '@/domain/foodHistory';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLocalMutation } from '@/hooks/useLocalData';
@@ -98,7 +98,11 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
       ListHeaderComponent={
         <>
           {header}
-          {isAmountUnusable && <Notice tone="warning" message={t('addFood.amountNotApplied')} />}
+          {isAmountUnusable && (
+            <View style={styles.notice}>
+              <Notice tone="warning" message={t('addFood.amountNotApplied')} />
+            </View>
+          )}
         </>
       }
       ListEmptyComponent={isComplete ? emptyState : <SkeletonRows rowCount={4} />}
@@ -119,5 +123,6 @@ export function SearchResultList(props: SearchResultListProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  notice: { paddingTop: SPACING.xs, paddingRight: SPACING.xs },
   title: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });
