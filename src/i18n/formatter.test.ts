@@ -40,6 +40,12 @@ it('multiplies a portion that has no plural', () => {
   expect(serbian.formatAmount({ grams: 440, portion })).toBe('2 × 10 ćevapa · 440\u00a0g');
 });
 
+it('does not repeat the weight of a portion that is named by it', () => {
+  const portion = buildPortion(100, { label: '100 g', labelLocal: '100 g' });
+
+  expect(serbian.formatAmount({ grams: 100, portion })).toBe('100\u00a0g');
+});
+
 it('shows kcal as an integer with Serbian grouping', () => {
   expect(serbian.formatKcal(1311.6)).toBe('1.312\u00a0kcal');
 });

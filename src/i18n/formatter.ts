@@ -17,6 +17,8 @@ export interface Formatter {
   formatMacros: (nutrition: Nutrition) => string;
   /** "kriške" for a `quantity` of 2. */
   formatPortionLabel: (portion: Portion, quantity?: number) => string;
+  /** "kriška · 30 g" */
+  formatPortion: (portion: Portion) => string;
   /** "2 kriške" for a weight of two portions. */
   formatPortionCount: (portion: Portion, grams: number) => string;
   /** "2 kriške · 60 g" */
@@ -64,6 +66,11 @@ function createDateFormatter(language: Language): DateFormatter {
   };
 }
 
+/** An imported product without a known serving has the portion "100 g". */
+function isPlainWeight(portion: Portion): boolean {
+  return portion.label === `${portion.grams} g`;
+}
+
 export function createFormatter(language: Language): Formatter {
   const t = i18n.getFixedT(language);
   const locale = LANGUAGE_LOCALES[language];
@@ -94,8 +101,13 @@ export function createFormatter(language: Language): Formatter {
     return `${portion.plurals ? `${count} ` : multiplier}${label}`;
   }
 
+  function formatPortion(portion: Portion): string {
+    const weight = formatGrams(portion.grams);
+    return isPlainWeight(portion) ? weight : `${formatPortionLabel(portion)} · ${weight}`;
+  }
+
   function formatAmount({ grams, portion }: Amount): string {
-    if (!portion) return formatGrams(grams);
+    if (!portion || isPlainWeight(portion)) return formatGrams(grams);
     return `${formatPortionCount(portion, grams)} · ${formatGrams(grams)}`;
   }
 
@@ -117,6 +129,7 @@ export function createFormatter(language: Language): Formatter {
     ...createDateFormatter(language),
     formatNumber,
     formatGrams,
+    formatPortion,
     formatPortionLabel,
     formatPortionCount,
     formatAmount,

@@ -24,7 +24,7 @@ function isSamePortion(first: Portion, second: Portion | null): boolean {
 /** Chooses a unit and a quantity, or a weight. */
 export function AmountEditor({ input, portions }: AmountEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPortionLabel, formatGrams, formatNumber } = useFormatter();
+  const { formatPortion, formatPortionLabel, formatNumber } = useFormatter();
   const { portion } = input;
   // An earlier entry may use a portion that the food no longer has.
   const isListed = !portion || portions.some((candidate) => isSamePortion(candidate, portion));
@@ -78,7 +78,7 @@ export function AmountEditor({ input, portions }: AmountEditorProps): ReactEleme
             {choices.map((choice, index) => (
               <Chip
                 key={index}
-                label={`${formatPortionLabel(choice)} · ${formatGrams(choice.grams)}`}
+                label={formatPortion(choice)}
                 isSelected={isSamePortion(choice, portion)}
                 onPress={() => input.selectPortion(choice)}
               />
