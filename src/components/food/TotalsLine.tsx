@@ -17,6 +17,8 @@ interface TotalsLineProps {
 export function TotalsLine({ totals, warning }: TotalsLineProps): ReactElement {
   const { t } = useTranslation();
   const { formatMacros, formatKcal } = useFormatter();
+  // On a narrow screen the macros move to the second line together.
+  const macros = formatMacros(totals).replaceAll(' ', '\u00a0');
   useAnnouncement(warning);
 
   return (
@@ -27,7 +29,7 @@ export function TotalsLine({ totals, warning }: TotalsLineProps): ReactElement {
         numberOfLines={2}
         style={layout.grow}
       >
-        {warning ?? `${t('meals.total')} · ${formatMacros(totals)}`}
+        {warning ?? `${t('meals.total')}: ${macros}`}
       </AppText>
       <AppText variant="heading" isNumeric>
         {formatKcal(totals.kcal)}
